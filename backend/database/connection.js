@@ -1,0 +1,72 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresAdapter,
+  PostgresDialect,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
+import pg from 'pg';
+
+const SQLITE_LOCK_WAIT_MS = 15_000;
+const POSTGRES_CONNECT_WAIT_MS = 15_000;
+
+export const sqliteFile = (dataDir) => path.join(dataDir, 'fee-guide.sqlite');
+
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** PostgreSQL when `databaseUrl` is set, else the SQLite file in `dataDir`. Close with `destroy()`. */
+export function openDatabase({ databaseUrl, dataDir }) {
+  return new Kysely({
+    dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir),
+  });
+}
+
+/** Runs `work(trx)` as one write transaction. On SQLite, using `db` inside it waits for ever. */
+export const inTransaction = (db, work) => db.transaction().execute(work);
+
+// A plain BEGIN takes the write lock late, and fails at once if another process got there first.
+class ImmediateSqliteDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+function sqliteDialect(dataDir) {
+  const config = { database: () => openSqlite(dataDir) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateSqliteDriver(config),
+  });
+}
+
+function openSqlite(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Database(sqliteFile(dataDir), { timeout: SQLITE_LOCK_WAIT_MS });
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('secure_delete = FAST');
+  return database;
+}
+
+function postgresDialect(connectionString) {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: POSTGRES_CONNECT_WAIT_MS,
+    keepAlive: true,
+  });
+
+  // A lost connection fails its query and is replaced by the pool. It also emits an error event,
+  // which would end the process if nothing listened.
+  const ignore = () => {};
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+
+  return new PostgresDialect({ pool });
+}

@@ -1,0 +1,20 @@
+const UNIQUE_VIOLATIONS = new Set([
+  '23505',
+  'SQLITE_CONSTRAINT_UNIQUE',
+  'SQLITE_CONSTRAINT_PRIMARYKEY',
+]);
+
+// PostgreSQL's classes 08 (connection), 53 (out of resources) and 57P (shutting down or starting),
+// then the socket's errors, then SQLite's.
+const OUTAGE_CODE =
+  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|FULL|IOERR))/;
+
+// The errors that `pg` raises itself carry no code.
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+export const isUniqueViolation = (error) => UNIQUE_VIOLATIONS.has(error.code);
+
+/** The database cannot answer now, and the same request may succeed later. */
+export const isOutage = (error) =>
+  OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
