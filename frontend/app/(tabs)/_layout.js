@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router';
+import TabBar, { TAB_ICONS } from '../../components/navigation/TabBar';
+
+export default function MainTabs() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {Object.keys(TAB_ICONS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,40 @@
+import { Text } from 'react-native';
+
+const VARIANTS = {
+  title: { size: 'text-2xl', strong: true },
+  figure: { size: 'text-xl', strong: true },
+  heading: { size: 'text-lg', strong: true },
+  label: { size: 'text-base', strong: true },
+  body: { size: 'text-base' },
+  small: { size: 'text-sm' },
+  caption: { size: 'text-xs' },
+};
+
+const TONES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  brand: 'text-brand',
+  'on-brand': 'text-on-brand',
+  error: 'text-error',
+  'on-bar': 'text-on-bar',
+  'on-bar-active': 'text-on-bar-active',
+};
+
+/** Size, weight and colour come from the props; `className` is for layout. `level` makes a heading. */
+export default function AppText({
+  variant = 'body',
+  tone = 'ink',
+  strong,
+  level,
+  className = '',
+  ...props
+}) {
+  const font = (strong ?? VARIANTS[variant].strong) ? 'font-strong' : 'font-regular';
+  return (
+    <Text
+      className={`${VARIANTS[variant].size} ${font} ${TONES[tone]} ${className}`}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+    />
+  );
+}

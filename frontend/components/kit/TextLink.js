@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+/** Underlined text: a link with `href`, a button with `onPress`. */
+export default function TextLink({ label, href, tone = 'brand', className = '', ...props }) {
+  return (
+    <Tappable
+      className={`justify-center ${className}`}
+      {...(href && { role: 'link', onPress: () => router.push(href) })}
+      {...props}
+    >
+      <AppText variant="small" tone={tone} className="underline">
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}

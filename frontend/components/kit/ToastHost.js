@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { PANEL_SHADOW } from '../../theme/shadow';
+import AppText from './AppText';
+
+function renderToast({ isVisible, text1: title, text2: detail }) {
+  if (!isVisible) return null;
+  return (
+    <View
+      role="alert"
+      className="mx-4 max-w-[420px] rounded-[20px] bg-brand px-5 py-3"
+      style={PANEL_SHADOW}
+    >
+      <AppText variant="label" tone="on-brand" className="text-center">
+        {title}
+      </AppText>
+      {detail && (
+        <AppText variant="small" tone="on-brand" className="text-center">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const TOAST_TYPES = { app: renderToast };
+
+export default function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="pointer-events-none absolute inset-0">
+      <Toast config={TOAST_TYPES} type="app" topOffset={top + 8} swipeable={false} />
+    </View>
+  );
+}
