@@ -1,0 +1,6 @@
+import { createLock } from './lock.js';
+
+// A phone runs one copy of the app, so nothing else writes to its storage.
+export const lock = createLock();
+
+export const onChangeElsewhere = () => () => {};
