@@ -4,6 +4,7 @@ import { KeyboardProvider } from '../components/kit/keyboard';
 import AccountProvider from './AccountProvider';
 import AppearanceProvider from './AppearanceProvider';
 import ConnectionProvider from './ConnectionProvider';
+import ReportQueueProvider from './ReportQueueProvider';
 
 export default function AppProviders({ children }) {
   return (
@@ -11,7 +12,9 @@ export default function AppProviders({ children }) {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <ConnectionProvider>
-            <AccountProvider>{children}</AccountProvider>
+            <AccountProvider>
+              <ReportQueueProvider>{children}</ReportQueueProvider>
+            </AccountProvider>
           </ConnectionProvider>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -1,0 +1,107 @@
+import { isExpired, utcDate } from '@fee-guide/rules';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { z } from 'zod';
+import { deviceRecord, userFolder } from '../storage';
+import { client } from './client';
+import { queryClient } from './queryClient';
+
+export const MAX_SAVED_REPORTS = 100;
+
+const listKey = (userId) => ['me', 'reports', userId];
+const savedKey = (userId) => ['me', 'savedReports', userId];
+
+const reportSchema = z.looseObject({
+  id: z.string(),
+  visitDate: z.string(),
+  restaurant: z.object({ id: z.string(), name: z.string(), currency: z.string() }),
+});
+
+const savedRecord = (userId) =>
+  deviceRecord({
+    name: `${userFolder(userId)}reports`,
+    version: 1,
+    schema: z.object({ reports: z.array(reportSchema), fetchedAt: z.number() }),
+    fallback: null,
+  });
+
+async function changeSaved(userId, change) {
+  const saved = await savedRecord(userId)
+    .update((before) => ({
+      reports: change(before?.reports ?? []).slice(0, MAX_SAVED_REPORTS),
+      fetchedAt: Date.now(),
+    }))
+    .catch(() => null);
+  if (saved) queryClient.setQueryData(savedKey(userId), saved);
+}
+
+export const dropSavedReports = (userId) =>
+  savedRecord(userId)
+    .clear()
+    .catch(() => {});
+
+/** The user's reports that the server holds. Until it answers, `data` is the device's copy. */
+export function useMyReports(userId) {
+  const query = useInfiniteQuery({
+    queryKey: listKey(userId),
+    async queryFn({ pageParam: cursor, signal }) {
+      const params = { cursor, limit: MAX_SAVED_REPORTS };
+      const { data } = await client.get('/me/reports', { params, signal });
+      if (!cursor) changeSaved(userId, () => data.items);
+      return data;
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const saved = useQuery({
+    queryKey: savedKey(userId),
+    queryFn: savedRecord(userId).read,
+    networkMode: 'always',
+    staleTime: Infinity,
+  }).data;
+
+  const fetched = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  return {
+    ...query,
+    data: fetched ?? saved?.reports,
+    dataUpdatedAt: fetched ? query.dataUpdatedAt : saved?.fetchedAt,
+  };
+}
+
+/** Takes one report out of the list and puts `replacements` in, with no request. */
+function replaceMyReport(userId, id, replacements) {
+  const queryKey = listKey(userId);
+  const without = (reports) => reports.filter((report) => report.id !== id);
+
+  queryClient.setQueryData(queryKey, (list) => {
+    const pages = list?.pages.map((page, index) => ({
+      ...page,
+      items: [...(index === 0 ? replacements : []), ...without(page.items)],
+    }));
+    return list && { ...list, pages };
+  });
+  changeSaved(userId, (reports) => [...replacements, ...without(reports)]);
+
+  // An answer that is still on its way may have been read before this change.
+  if (queryClient.isFetching({ queryKey })) {
+    queryClient.cancelQueries({ queryKey }).then(() => queryClient.refetchQueries({ queryKey }));
+  }
+}
+
+function standingOf(report, effects) {
+  if (report.status === 'hidden') return 'hidden';
+  if (effects.some(({ effect }) => effect === 'own_listing')) return 'own_listing';
+  return isExpired(report.visitDate, utcDate(new Date())) ? 'expired' : 'counting';
+}
+
+export const removeMyReport = (userId, id) => replaceMyReport(userId, id, []);
+
+/** Takes the reply to a POST or PATCH. */
+export function storeMyReport(userId, { report, restaurant: { id, name, currency }, effects }) {
+  if (report.status === 'deleted') return removeMyReport(userId, report.id);
+  const standing = standingOf(report, effects);
+  replaceMyReport(userId, report.id, [{ ...report, restaurant: { id, name, currency }, standing }]);
+}
+
+export const reloadMyReports = (userId) =>
+  queryClient.invalidateQueries({ queryKey: listKey(userId) });

@@ -1,0 +1,61 @@
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { client } from '../api/client';
+import { createReportQueue, EMPTY_SNAPSHOT } from '../queue/reportQueue';
+import { device, onChangeElsewhere } from '../storage';
+import { useAccount } from './AccountProvider';
+import { useConnection } from './ConnectionProvider';
+import { showQueueAnswer } from './showQueueAnswer';
+
+const clock = {
+  now: () => Date.now(),
+  setTimeout: (task, delay) => setTimeout(task, delay),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+const NO_QUEUE = { subscribe: () => () => {}, getSnapshot: () => EMPTY_SNAPSHOT };
+
+const ReportQueueContext = createContext(null);
+
+/** The signed-in user's queue, or null for a guest. */
+export const useReportQueue = () => useContext(ReportQueueContext);
+
+/** `{ loaded, entries, unreadable }` of a queue, kept current. */
+export function useQueueContents(queue) {
+  const { subscribe, getSnapshot } = queue ?? NO_QUEUE;
+  return useSyncExternalStore(subscribe, getSnapshot);
+}
+
+export default function ReportQueueProvider({ children }) {
+  const { user, token } = useAccount();
+  const { online } = useConnection();
+  const userId = user?.id;
+
+  const queue = useMemo(() => {
+    const request = (config) => client.request({ ...config, token });
+    return userId ? createReportQueue({ userId, device, request, clock }) : null;
+  }, [userId, token]);
+
+  useEffect(() => {
+    if (!queue) return;
+    queue.refresh();
+
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') queue.drain();
+    });
+    const stops = [
+      queue.onAnswer(showQueueAnswer),
+      onChangeElsewhere(queue.refresh),
+      () => appState.remove(),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [queue]);
+
+  useEffect(() => {
+    if (!queue || !online) return;
+    queue.resume();
+    return queue.pause;
+  }, [queue, online]);
+
+  return <ReportQueueContext value={queue}>{children}</ReportQueueContext>;
+}
