@@ -42,7 +42,7 @@ const environment = z.object({
     .optional(),
   TRUST_PROXY: proxies.optional(),
   RATE_LIMITS: oneOf(['on', 'off']).default('on'),
-  LOG_LEVEL: oneOf(['silent', 'error', 'warn', 'info']).default('info'),
+  LOG_LEVEL: oneOf(['silent', 'error', 'warn', 'info']).default('warn'),
   WEB_DIR: z.string().default(BUILT_WEB_APP),
   SENTRY_DSN: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
 });

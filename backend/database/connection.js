@@ -6,6 +6,7 @@ import {
   Kysely,
   PostgresAdapter,
   PostgresDialect,
+  sql,
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
@@ -27,6 +28,8 @@ export function openDatabase({ databaseUrl, dataDir }) {
 
 /** Runs `work(trx)` as one write transaction. On SQLite, using `db` inside it waits for ever. */
 export const inTransaction = (db, work) => db.transaction().execute(work);
+
+export const ping = (db) => sql`select 1`.execute(db);
 
 // A plain BEGIN takes the write lock late, and fails at once if another process got there first.
 class ImmediateSqliteDriver extends SqliteDriver {

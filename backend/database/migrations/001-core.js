@@ -66,6 +66,7 @@ async function createRestaurants(db) {
     // From here on, the last recompute. `assessment` and `evidence` are JSON, null before the first.
     .addColumn('score', 'integer')
     .addColumn('shield', 'text', startingAt('none'))
+    .addColumn('contradicted', 'integer', startingAt(0))
     .addColumn('scoreUpdatedAt', key)
     .addColumn('staleOn', key)
     .addColumn('assessment', 'text')

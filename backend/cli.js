@@ -1,0 +1,22 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import backup from './commands/backup.js';
+import copyToPostgres from './commands/copy-to-postgres.js';
+import grantModerator from './commands/grant-moderator.js';
+import resetPassword from './commands/reset-password.js';
+import serve from './commands/serve.js';
+
+const COMMANDS = [serve, grantModerator, resetPassword, backup, copyToPostgres];
+
+const program = new Command('fee-guide').description(
+  'The Restaurant Fee Guide server. It reads its settings from the environment.',
+);
+for (const addTo of COMMANDS) addTo(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A failed connection to a host with several addresses has only its parts' messages.
+  console.error(`error: ${error.message || error.errors?.[0].message}`);
+  process.exitCode = 1;
+}
