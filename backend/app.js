@@ -17,10 +17,12 @@ import metaRoutes from './routes/meta.js';
 import moderationRoutes from './routes/moderation.js';
 import reportRoutes from './routes/reports.js';
 import restaurantRoutes from './routes/restaurants.js';
+import searchRoutes from './routes/search.js';
 
 const ROUTES = [
   metaRoutes,
   accountRoutes,
+  searchRoutes,
   restaurantRoutes,
   reportRoutes,
   claimRoutes,
