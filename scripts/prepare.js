@@ -30,7 +30,7 @@ export const buildWebApp = () =>
     output: 'build/web/index.html',
     stamp: 'build/web.stamp',
     sources: [LOCK_FILE, 'frontend', 'rules'],
-    settings: [process.env.API_URL, process.env.SENTRY_DSN],
+    settings: [process.env.EXPO_PUBLIC_API_URL, process.env.SENTRY_DSN],
     make: () =>
       runTool(['expo', 'export', '--platform', 'web', '--output-dir', '../build/web'], {
         cwd: path.join(ROOT, 'frontend'),
