@@ -14,4 +14,9 @@ function findServer() {
 
 export const API_URL = `${findServer().replace(/(\/api)?\/*$/, '')}/api`;
 
-export const HAS_MAP_KEY = Boolean(Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]);
+const hasMapsKey = Boolean(Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]);
+
+// Expo Go for iOS is built without Google Maps.
+const lacksGoogleMaps = Platform.OS === 'ios' && Constants.executionEnvironment === 'storeClient';
+
+export const CAN_SHOW_GOOGLE_MAP = hasMapsKey && !lacksGoogleMaps;

@@ -3,6 +3,7 @@ import { queryClient } from '../api/queryClient';
 import { KeyboardProvider } from '../components/kit/keyboard';
 import AccountProvider from './AccountProvider';
 import AppearanceProvider from './AppearanceProvider';
+import CompareSetProvider from './CompareSetProvider';
 import ConnectionProvider from './ConnectionProvider';
 import ReportQueueProvider from './ReportQueueProvider';
 
@@ -13,7 +14,9 @@ export default function AppProviders({ children }) {
         <QueryClientProvider client={queryClient}>
           <ConnectionProvider>
             <AccountProvider>
-              <ReportQueueProvider>{children}</ReportQueueProvider>
+              <ReportQueueProvider>
+                <CompareSetProvider>{children}</CompareSetProvider>
+              </ReportQueueProvider>
             </AccountProvider>
           </ConnectionProvider>
         </QueryClientProvider>

@@ -1,0 +1,17 @@
+import { Fragment } from 'react';
+import Divider from '../kit/Divider';
+import MenuRow from '../kit/MenuRow';
+import Panel from '../kit/Panel';
+
+export default function PlaceChoices({ title, places, onChoose }) {
+  return (
+    <Panel flush icon="location" title={title}>
+      {places.map((place, index) => (
+        <Fragment key={`${place.label} ${place.lat} ${place.lng}`}>
+          {index > 0 && <Divider />}
+          <MenuRow label={place.label} onPress={() => onChoose(place)} />
+        </Fragment>
+      ))}
+    </Panel>
+  );
+}

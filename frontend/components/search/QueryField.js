@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import GlyphButton from '../kit/GlyphButton';
+import PillField from '../kit/PillField';
+
+const LONGEST_QUERY = 100;
+
+export default function QueryField({ text, disabled, onChangeText }) {
+  const { t } = useTranslation('search');
+  const clearButton = (
+    <GlyphButton icon="x" tone="muted" label={t('query.clear')} onPress={() => onChangeText('')} />
+  );
+
+  return (
+    <PillField
+      hideLabel
+      label={t('query.label')}
+      placeholder={t('query.label')}
+      icon="search"
+      value={text}
+      disabled={disabled}
+      maxLength={LONGEST_QUERY}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      accessory={text !== '' && !disabled && clearButton}
+      onChangeText={onChangeText}
+    />
+  );
+}
