@@ -41,8 +41,9 @@ export const dropSavedReports = (userId) =>
     .catch(() => {});
 
 /** The user's reports that the server holds. Until it answers, `data` is the device's copy. */
-export function useMyReports(userId) {
+export function useMyReports(userId, { enabled = true } = {}) {
   const query = useInfiniteQuery({
+    enabled,
     queryKey: listKey(userId),
     async queryFn({ pageParam: cursor, signal }) {
       const params = { cursor, limit: MAX_SAVED_REPORTS };
@@ -105,3 +106,6 @@ export function storeMyReport(userId, { report, restaurant: { id, name, currency
 
 export const reloadMyReports = (userId) =>
   queryClient.invalidateQueries({ queryKey: listKey(userId) });
+
+export const refreshMyReportsIfStale = (userId) =>
+  queryClient.refetchQueries({ queryKey: listKey(userId), stale: true }, { cancelRefetch: false });
