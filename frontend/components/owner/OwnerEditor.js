@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { publishOwnerDetails } from '../../api/claims';
+import { errorText } from '../../utils/errorText';
+import { hapticSuccess, showToast } from '../../utils/feedback';
+import AppText from '../kit/AppText';
+import FormError from '../kit/FormError';
+import Page from '../kit/Page';
+import PillButton from '../kit/PillButton';
+import LeaveGuard from '../navigation/LeaveGuard';
+import { ScoredFeeFields, WorthKnowingFields } from './FeeFields';
+import HoursFields from './HoursFields';
+import { ownerFormSchema, ownerFormValues, readHours } from './ownerForm';
+import ScorePreview from './ScorePreview';
+
+export default function OwnerEditor({ restaurant, ...pageProps }) {
+  const { t } = useTranslation('owner');
+  const { id, name, currency } = restaurant;
+  const published = ownerFormValues(restaurant);
+  const form = useForm({
+    resolver: zodResolver(ownerFormSchema(currency)),
+    defaultValues: published,
+  });
+  const { control } = form;
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+
+  async function publish({ fees, hours }) {
+    // Hours that came from an import stay the importer's to update, unless the owner changed them.
+    const sameHours = JSON.stringify(hours) === JSON.stringify(readHours(published.days).hours);
+    try {
+      await publishOwnerDetails(id, sameHours ? { fees } : { fees, hours });
+      hapticSuccess();
+      showToast(t('published'));
+    } catch (error) {
+      form.setError('root', { message: errorText(error) });
+    }
+  }
+
+  // Leaving waits for the render that lifts the guard.
+  useEffect(() => {
+    if (isSubmitSuccessful) router.dismissTo(`/restaurant/${id}`);
+  }, [isSubmitSuccessful, id]);
+
+  return (
+    <Page
+      {...pageProps}
+      footer={
+        <>
+          <FormError control={control} />
+          <PillButton
+            label={t('publish')}
+            busy={isSubmitting}
+            onPress={form.handleSubmit(publish)}
+          />
+        </>
+      }
+    >
+      <AppText variant="heading" level={2}>
+        {name}
+      </AppText>
+      <AppText variant="small" tone="muted" className="-mt-2">
+        {t('intro')}
+      </AppText>
+      <ScoredFeeFields control={control} restaurant={restaurant} />
+      <ScorePreview control={control} restaurant={restaurant} />
+      <WorthKnowingFields control={control} restaurant={restaurant} />
+      <HoursFields form={form} />
+      <LeaveGuard active={isDirty && !isSubmitSuccessful} />
+    </Page>
+  );
+}
