@@ -50,11 +50,13 @@ const isLoneNumber = (words) => words.length === 1 && isHouseNumber(words[0]);
 
 export const isStreetType = (word) => STREET_TYPES.has(word);
 
+export const withoutUnit = (text) => text.replace(/\s+/g, ' ').replace(UNIT, ' ').trim();
+
 /** The comma-separated parts of an address as lists of words, without its flat, suite or floor. */
 export function addressParts(text) {
   const parts = [];
   for (const part of text.split(/[,;\n()]| - /)) {
-    const words = wordsOf(part.replace(/\s+/g, ' ').replace(UNIT, ' '));
+    const words = wordsOf(withoutUnit(part));
     if (words.length === 0) continue;
     // "20, rue Cler" and "Calle Mayor, 5" are one street address each.
     const joins = parts.length > 0 && (isLoneNumber(words) || isLoneNumber(parts.at(-1)));
@@ -111,12 +113,6 @@ export function readStreetAddress(words) {
   return street.complete ? street : null;
 }
 
-/** The first part of a full address that has a house number and a street, or null. */
-export const findStreetAddress = (text) =>
-  addressParts(text)
-    .map(readStreetAddress)
-    .find((address) => address?.house) ?? null;
-
 export const sameStreetType = (a, b) => a === b || a === '' || b === '';
 
 /** The addresses that a text may start with: without a comma, the town follows the street. */
@@ -128,6 +124,12 @@ function leadingAddresses(text) {
     const mayEndHere = !next || (address?.complete && !isStreetType(next));
     return address?.house && mayEndHere ? [address] : [];
   });
+}
+
+/** The house number and street of a full address, or undefined. */
+export function findStreetAddress(text) {
+  const addresses = leadingAddresses(text);
+  return addresses.at(-1)?.complete ? addresses.at(-1) : addresses[0];
 }
 
 /** Whether two typed addresses name one house number on one street, however each is spelled. */

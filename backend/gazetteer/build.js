@@ -4,7 +4,7 @@ import Database from 'better-sqlite3';
 import { COUNTRIES_WITH_STATES, COUNTRY_LANGUAGES, OTHER_COUNTRY_NAMES } from './areaNames.js';
 import { GAZETTEER_FILE } from './index.js';
 import { readPostcodes, readRegions, readTowns } from './sources.js';
-import { unitVector } from './space.js';
+import { unitVector } from '../database/search/area.js';
 import { placeKey, wordsOf } from './words.js';
 
 const SCHEMA = `

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import countryToCurrency from 'country-to-currency';
-import { unitVector } from './space.js';
+import { unitVector } from '../database/search/area.js';
 
 export const GAZETTEER_FILE = fileURLToPath(
   new URL('../../build/gazetteer.sqlite', import.meta.url),
