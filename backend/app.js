@@ -15,6 +15,7 @@ import accountRoutes from './routes/accounts.js';
 import claimRoutes from './routes/claims.js';
 import metaRoutes from './routes/meta.js';
 import moderationRoutes from './routes/moderation.js';
+import placeRoutes from './routes/places.js';
 import reportRoutes from './routes/reports.js';
 import restaurantRoutes from './routes/restaurants.js';
 import searchRoutes from './routes/search.js';
@@ -22,6 +23,7 @@ import searchRoutes from './routes/search.js';
 const ROUTES = [
   metaRoutes,
   accountRoutes,
+  placeRoutes,
   searchRoutes,
   restaurantRoutes,
   reportRoutes,

@@ -3,10 +3,20 @@ import { Command } from 'commander';
 import backup from './commands/backup.js';
 import copyToPostgres from './commands/copy-to-postgres.js';
 import grantModerator from './commands/grant-moderator.js';
+import importAddresses from './commands/import-addresses.js';
+import importRestaurants from './commands/import-restaurants.js';
 import resetPassword from './commands/reset-password.js';
 import serve from './commands/serve.js';
 
-const COMMANDS = [serve, grantModerator, resetPassword, backup, copyToPostgres];
+const COMMANDS = [
+  serve,
+  grantModerator,
+  resetPassword,
+  importRestaurants,
+  importAddresses,
+  backup,
+  copyToPostgres,
+];
 
 const program = new Command('fee-guide').description(
   'The Restaurant Fee Guide server. It reads its settings from the environment.',

@@ -1,0 +1,65 @@
+import { foldText } from '@fee-guide/rules';
+
+// Names are listed best first, as `headerKey` writes them.
+const PLACE_NAMES = {
+  house: ['housenumber', 'streetnumber', 'number', 'building'],
+  street: ['street', 'streetname'],
+  town: ['city', 'town', 'locality'],
+  postcode: ['postcode', 'postalcode', 'zip', 'zipcode'],
+  lat: ['latitude', 'lat', 'y'],
+  lng: ['longitude', 'lng', 'lon', 'long', 'x'],
+};
+
+const POSITION_NEEDS = { latitude: ['lat', 'position'], longitude: ['lng', 'position'] };
+
+/** `names` maps each field to its headers. `needs` maps what must be there to the fields that do. */
+export const RESTAURANT_COLUMNS = {
+  names: {
+    name: ['name', 'dbaname', 'dba', 'restaurant', 'business', 'title'],
+    id: ['placeid', 'osmid', 'id', 'camis'],
+    cuisine: ['cuisine', 'cuisinedescription', 'cuisinetype', 'cuisines', 'category'],
+    address: ['address', 'streetaddress', 'fulladdress', 'full', 'address1', 'addressline1'],
+    ...PLACE_NAMES,
+    region: ['state', 'province', 'region'],
+    country: ['countrycode', 'country'],
+    position: ['coordinates', 'latlng', 'latlon', 'latlong', 'geometry', 'wkt', 'location'],
+    hours: ['openinghours', 'hours'],
+    amenity: ['amenity'],
+  },
+  needs: { name: ['name'], ...POSITION_NEEDS },
+};
+
+export const ADDRESS_COLUMNS = {
+  names: PLACE_NAMES,
+  needs: { number: ['house'], street: ['street'], ...POSITION_NEEDS },
+};
+
+/** "Business Name", "business_name" and "NAME *" are all `name`; "addr:street" is `street`. */
+export const headerKey = (header) =>
+  foldText(header)
+    .replace(/\(.*\)|\[.*\]/g, '')
+    .replace(/^addr:/, '')
+    .replace(/[^a-z0-9]/g, '')
+    .replace(/^(business|restaurant|facility|establishment)(?=.)/, '');
+
+/** Each field that the headers' keys name, with its index among them. */
+export function findFields(keys, { names }) {
+  return Object.entries(names).flatMap(([field, spellings]) => {
+    const spelling = spellings.find((name) => keys.includes(name));
+    return spelling ? [[field, keys.indexOf(spelling)]] : [];
+  });
+}
+
+// What databases and spreadsheets write for "nothing".
+const NO_VALUE = /^(null|n\/a|#n\/a|nan|none|\\n|-+)$/i;
+
+/** A cell as one clean line, without the ="…" that keeps a spreadsheet from changing it. */
+export function cleanCell(cell) {
+  const text = cell
+    .replace(/[\u200b\u00ad\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^="(.*)"$/, '$1')
+    .normalize('NFC');
+  return NO_VALUE.test(text) ? '' : text;
+}
