@@ -78,6 +78,7 @@ it('adds amounts without floating-point dust', () => {
 it('works a percentage out from a receipt, with halves up', () => {
   assert.equal(percentOfSubtotal(3.4, 85), 4);
   assert.equal(percentOfSubtotal(1, 32), 3.13);
+  assert.equal(percentOfSubtotal(0.5, 0.5), 100);
   assert.equal(percentOfSubtotal(1, 0), null);
 });
 

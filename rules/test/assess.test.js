@@ -65,6 +65,16 @@ describe('evidence', () => {
     assert.deepEqual([unverified.map(({ value }) => value), score], [[20, 0, 9], null]);
   });
 
+  it('counts an unverified amount as one report, and an owner value as none', () => {
+    const { fees, unverified } = assess([service(4)], { ownerFees: [ownerFee('corkage', 9)] });
+    assert.deepEqual([unverified[0].reportCount, fees[0].reportCount], [1, 0]);
+  });
+
+  it('goes stale when dissent stops being recent', () => {
+    const votes = [...range(1, 3).map(() => service(5)), service(20), service(20, 30)];
+    assert.equal(assess(votes).staleOn, addDays(TODAY, 1));
+  });
+
   it('has no unverified amount for a verified type', () => {
     assert.deepEqual(assess([service(4), service(4), service(20)]).unverified, []);
     assert.deepEqual(
@@ -118,6 +128,11 @@ describe('what a report did', () => {
     ['verified', service(20), [...oldGuard, ...newcomers]],
     ['confirmed', service(4), [service(4), service(4)]],
     ['confirmed', service(4, 0, mine), [service(4, 3, mine), service(4)]],
+    [
+      'confirmed',
+      service(4.5),
+      [service(4, 9), service(4, 9), service(4.5, 9), service(5), service(5)],
+    ],
     ['confirmed', service(5), [], { ownerFees }],
     ['differs', service(9), [service(4), service(4)]],
     ['differs', service(9), [service(9)], { ownerFees }],

@@ -13,6 +13,7 @@ describe('worked examples', () => {
     ['votes exactly half a point apart', onOneDay(3.9, 4.4), '4.15 ×2'],
     ['votes just over half a point apart', onOneDay(3, 3.51), 'none'],
     ['a median that ends in a half', onOneDay(3, 3.25), '3.13 ×2'],
+    ['the largest of overlapping groups', onOneDay(1, 3, 3.4, 3.6, 3.7), '3.6 ×3'],
     ['an outlier', onOneDay(3, 3, 30), '3 ×2'],
     ['a chain of near votes', onOneDay(3, 3.5, 4), '3.25 ×2'],
     ['a tie on one day', onOneDay(3, 3, 0, 0), '0 ×2'],
@@ -142,6 +143,14 @@ describe('agreed details', () => {
     assert.equal(removable(true, true, null, null, null), true);
     assert.equal(removable(true, true, false, false), null);
     assert.equal(removable(true, false, false), false);
+  });
+
+  it('belong to any charge above 0, and to no other', () => {
+    const kindOf = (...values) =>
+      assess(values.map((value) => service(value, 0, { serviceKind: 'health' }))).fees[0]
+        .serviceKind;
+    assert.equal(kindOf(0.01, 0.01), 'health');
+    assert.equal(kindOf(0, 0, 0, 0.5, 0.5), null);
   });
 
   it('come from the winner alone', () => {

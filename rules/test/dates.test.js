@@ -16,6 +16,7 @@ it("reads the device's clock in its own time zone", (t) => {
   process.env.TZ = 'Pacific/Auckland';
   assert.equal(wallClock('2027-01-06T20:00:00Z'), '2027-01-07T09:00');
   process.env.TZ = 'America/Los_Angeles';
+  assert.equal(wallClock('2027-01-07T03:00:00Z'), '2027-01-06T19:00');
   assert.equal(localDate('2027-01-07T03:00:00Z'), '2027-01-06');
 });
 

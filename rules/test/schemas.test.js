@@ -57,7 +57,7 @@ describe('a report', () => {
     const withCharges = (pct) =>
       reportSchema.parse({ ...details, serviceChargePct: pct, largePartyPct: pct });
     assert.deepEqual(kept(withCharges(0)), [null, null, null]);
-    assert.deepEqual(kept(withCharges(4)), [true, 6, null]);
+    assert.deepEqual(kept(withCharges(0.01)), [true, 6, null]);
   });
 
   it('is edited in the named fields alone', () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { mergeFees, scoreFees, shieldFor } from '../index.js';
+import { mergeFees, scoreFees, SHIELD_BANDS, shieldFor } from '../index.js';
 import { ownerFee } from './support.js';
 
 const scored = (values) =>
@@ -31,6 +31,13 @@ describe('the score', () => {
       assert.deepEqual([result.score, result.shield], [score, shield]);
     });
   }
+
+  it('has bands that meet', () => {
+    assert.deepEqual(
+      SHIELD_BANDS.map(({ to }) => to),
+      [100, 89, 69, 39],
+    );
+  });
 
   it('has a shield on each side of every boundary', () => {
     assert.deepEqual([100, 90, 89, 70, 69, 40, 39, 0].map(shieldFor), [
