@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { publishOwnerDetails } from '../../api/claims';
@@ -10,7 +8,7 @@ import AppText from '../kit/AppText';
 import FormError from '../kit/FormError';
 import Page from '../kit/Page';
 import PillButton from '../kit/PillButton';
-import LeaveGuard from '../navigation/LeaveGuard';
+import FormExit from '../navigation/FormExit';
 import { ScoredFeeFields, WorthKnowingFields } from './FeeFields';
 import HoursFields from './HoursFields';
 import { ownerFormSchema, ownerFormValues, readHours } from './ownerForm';
@@ -25,7 +23,7 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
     defaultValues: published,
   });
   const { control } = form;
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { isSubmitting } = form.formState;
 
   async function publish({ fees, hours }) {
     // Hours that came from an import stay the importer's to update, unless the owner changed them.
@@ -38,11 +36,6 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
       form.setError('root', { message: errorText(error) });
     }
   }
-
-  // Leaving waits for the render that lifts the guard.
-  useEffect(() => {
-    if (isSubmitSuccessful) router.dismissTo(`/restaurant/${id}`);
-  }, [isSubmitSuccessful, id]);
 
   return (
     <Page
@@ -68,7 +61,7 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
       <ScorePreview control={control} restaurant={restaurant} />
       <WorthKnowingFields control={control} restaurant={restaurant} />
       <HoursFields form={form} />
-      <LeaveGuard active={isDirty && !isSubmitSuccessful} />
+      <FormExit control={control} afterSave={`/restaurant/${id}`} />
     </Page>
   );
 }

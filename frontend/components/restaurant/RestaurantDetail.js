@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRestaurant } from '../../api/restaurants';
 import { useCompareSet } from '../../providers/CompareSetProvider';
+import WaitingReportNotice from '../activity/WaitingReportNotice';
 import Page from '../kit/Page';
 import PillButton from '../kit/PillButton';
 import AboutPanel from './AboutPanel';
@@ -59,6 +60,7 @@ export default function RestaurantDetail() {
         {(restaurant) => (
           <>
             <ListingNotices query={query} />
+            <WaitingReportNotice restaurantId={id} />
             <ScorePanel restaurant={restaurant} />
             <FeesPanel restaurant={restaurant} />
             <PlanningActions restaurant={restaurant} />
