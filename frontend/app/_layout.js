@@ -1,8 +1,12 @@
 import '../global.css';
 import '../locales';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import CrashBoundary from '../components/crash/CrashBoundary';
 import AppFrame from '../components/navigation/AppFrame';
+import { startCrashReports } from '../crashReports';
 import AppProviders from '../providers/AppProviders';
+
+startCrashReports();
 
 // A link to any screen opens it above the tabs, so that Back has somewhere to go.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,9 +14,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function App() {
   return (
     <GestureHandlerRootView>
-      <AppProviders>
-        <AppFrame />
-      </AppProviders>
+      <CrashBoundary>
+        <AppProviders>
+          <AppFrame />
+        </AppProviders>
+      </CrashBoundary>
     </GestureHandlerRootView>
   );
 }

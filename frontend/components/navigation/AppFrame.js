@@ -7,6 +7,7 @@ import { enableScreens } from 'react-native-screens';
 import { useAccount } from '../../providers/AccountProvider';
 import { useAppearance, usePalette } from '../../providers/AppearanceProvider';
 import { FONTS } from '../../theme/fonts';
+import CrashBoundary from '../crash/CrashBoundary';
 import PaletteScope from '../kit/PaletteScope';
 import ToastHost from '../kit/ToastHost';
 
@@ -14,6 +15,8 @@ preventAutoHideAsync();
 
 // Off by default on the web, where the tabs behind the open one would then keep their tab stops.
 enableScreens();
+
+const guardScreen = ({ children }) => <CrashBoundary insideNavigator>{children}</CrashBoundary>;
 
 /** Holds the splash screen until the fonts, the appearance and the sign-in are known. */
 export default function AppFrame() {
@@ -32,7 +35,10 @@ export default function AppFrame() {
   return (
     <PaletteScope>
       <StatusBar style={appearance.scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+      <Stack
+        screenLayout={guardScreen}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+      />
       <ToastHost />
     </PaletteScope>
   );
