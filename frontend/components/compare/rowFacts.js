@@ -1,0 +1,73 @@
+// What a cell says: its `value` (`small` or `faint` where it is no verified figure, and drawn as
+// `picture` where there is one), the `notes` under it, and any `dinersReport`.
+import { estimateBill, feeOf, openStatus, weekdayOf } from '@fee-guide/rules';
+import i18n from '../../locales';
+import { formatMoney } from '../../utils/format';
+import { unverifiedOf } from '../estimate/unverifiedOf';
+import {
+  coverageText,
+  dinersReportText,
+  feeAmount,
+  feeDetails,
+  feeName,
+  feeSource,
+} from '../fees/feeWords';
+import { dayHoursLines, openStatusText } from '../hours/hoursWords';
+import ShieldBadge, { shieldLabel } from '../kit/ShieldBadge';
+
+const t = i18n.getFixedT(null, 'compare');
+
+export const scoreFacts = ({ score, shield, arithmetic }) => ({
+  picture: <ShieldBadge score={score} shield={shield} />,
+  value: score !== null && shieldLabel(t, { score, shield }),
+  notes: [score === null ? t('common:shield.none') : coverageText(arithmetic, { short: true })],
+});
+
+export function feeFacts(restaurant, type) {
+  const { fees, currency } = restaurant;
+  const verified = feeOf(fees, type);
+  if (verified) {
+    return {
+      value: feeAmount(verified, currency),
+      notes: [feeSource(verified), ...feeDetails(verified, currency)],
+      dinersReport: dinersReportText(verified, currency),
+    };
+  }
+
+  const reported = unverifiedOf(restaurant, type);
+  if (!reported) return { value: t('fees:notReported'), faint: true, small: true };
+  return {
+    value: feeAmount(reported, currency),
+    faint: true,
+    notes: [t('fees:unverified'), ...feeDetails(reported, currency)],
+  };
+}
+
+export function hoursFacts({ hours }, clock) {
+  const status = openStatusText(hours, clock);
+  return {
+    value: status,
+    small: true,
+    faint: openStatus(hours, clock) === 'unknown',
+    notes: dayHoursLines(hours, weekdayOf(clock)).filter((line) => line !== status),
+  };
+}
+
+export function totalFacts({ fees, currency }, bill) {
+  const { lines, total, notIncluded } = estimateBill({ fees, currency, ...bill });
+  const leftOut = notIncluded.map(({ type }) => feeName(type).toLowerCase());
+  const contradicted = lines
+    .filter((line) => line.dinersReport !== null)
+    .map(({ kind }) =>
+      t('fees:qualified', {
+        fee: feeName(kind),
+        detail: dinersReportText(feeOf(fees, kind), currency),
+      }),
+    );
+
+  return {
+    value: formatMoney(total, currency),
+    notes: leftOut.length > 0 ? [t('notIncluded', { fees: leftOut.join(', ') })] : [],
+    dinersReport: contradicted.join('\n'),
+  };
+}

@@ -1,0 +1,33 @@
+import { useMemo, useState } from 'react';
+import { useCompareSet } from '../../providers/CompareSetProvider';
+import { createColumnMotion } from './columnMotion';
+import { useTextScale } from './useTextScale';
+
+// At the usual text size. Any narrower, and words would break in the middle.
+const NARROWEST_COLUMN = 92;
+
+/** Lays the restaurants out side by side, or `stacked` where large text leaves no room for that. */
+export function useColumns(restaurants) {
+  const { ids, remove } = useCompareSet();
+  const [tableWidth, setTableWidth] = useState(0);
+  const textScale = useTextScale();
+
+  const motions = useMemo(
+    () => new Map(ids.map((id) => [id, createColumnMotion(() => remove(id))])),
+    [ids, remove],
+  );
+
+  const share = Math.floor(tableWidth / restaurants.length);
+  const stacked = tableWidth > 0 && share < NARROWEST_COLUMN * textScale;
+
+  return {
+    stacked,
+    columns: restaurants.map((restaurant) => ({
+      restaurant,
+      motion: motions.get(restaurant.id),
+      width: share,
+      stacked,
+    })),
+    measure: ({ nativeEvent }) => setTableWidth(nativeEvent.layout.width),
+  };
+}
