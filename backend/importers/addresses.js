@@ -1,6 +1,6 @@
 import { addressPointRow, insertAddressPoints } from '../database/addressPoints.js';
 import { streetAddressOf } from '../gazetteer/addresses.js';
-import { ADDRESS_COLUMNS } from './columns.js';
+import { ADDRESS_COLUMNS, withoutZeroDecimals } from './columns.js';
 import { readPosition } from './positions.js';
 import { quoted, RowProblem } from './problems.js';
 import { textField } from './text.js';
@@ -15,7 +15,7 @@ const readPostcode = textField('postcode', 20);
 
 /** A US ZIP code gets back the leading zeros that a spreadsheet dropped. */
 export function postcodeOf(fields, country) {
-  const postcode = readPostcode(fields.postcode).replace(/^'|[.,]0+$/g, '');
+  const postcode = withoutZeroDecimals(readPostcode(fields.postcode).replace(/^'/, ''));
   const isZip = ['US', 'PR', 'VI'].includes(country) && /^\d{3,4}$/.test(postcode);
   return isZip ? postcode.padStart(5, '0') : postcode;
 }
@@ -25,7 +25,7 @@ export const addressImporter = {
   columns: ADDRESS_COLUMNS,
 
   read(fields, { gazetteer, credit }) {
-    const house = readHouse(fields.house).replace(/^(\d+)[.,]0+$/, '$1');
+    const house = readHouse(withoutZeroDecimals(fields.house));
     const street = readStreet(fields.street);
     const address = streetAddressOf(house, street);
     if (!address.house) throw new RowProblem('it has no house number');

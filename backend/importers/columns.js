@@ -53,6 +53,9 @@ export function findFields(keys, { names }) {
 // What databases and spreadsheets write for "nothing".
 const NO_VALUE = /^(null|n\/a|#n\/a|nan|none|\\n|-+)$/i;
 
+/** A spreadsheet may have written a whole number as 19.0. */
+export const withoutZeroDecimals = (text = '') => text.replace(/^(\d+)[.,]0+$/, '$1');
+
 /** A cell as one clean line, without the ="…" that keeps a spreadsheet from changing it. */
 export function cleanCell(cell) {
   const text = cell

@@ -1,5 +1,5 @@
 import { getManyValues, none } from 'stream-chain/core';
-import Assembler from 'stream-json/assembler.js';
+import { Assembler } from 'stream-json/assembler.js';
 import { jsonParser } from 'stream-json/parser.js';
 import { cleanCell, findFields, headerKey } from './columns.js';
 

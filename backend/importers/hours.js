@@ -7,11 +7,11 @@ const DAY_NAMES = ['su', 'mo', 'tu', 'we', 'th', 'fr', 'sa'];
 const EVERY_DAY = [...DAY_NAMES.keys()];
 const LONGEST_TEXT = 500;
 
-const DAY = String.raw`(?:su|mo|tu|we|th|fr|sa|ph|sun|mon|tues?|wed|thu|thurs?|fri|sat|(?:sun|mon|tues|wednes|thurs|fri|satur)day)\b\.?`;
+const DAY = String.raw`(?:su|mo|tu|we|th|fr|sa|sun|mon|tues?|wed|thu|thurs?|fri|sat|(?:sun|mon|tues|wednes|thurs|fri|satur)day)\b\.?`;
 const TIME = String.raw`\d{1,2}(?:[:.h]\d\d)?(?: ?[ap]m?\b)?`;
 const listOf = (item) => `${item}(?:,${item})*`;
 const RULE = new RegExp(
-  `(?:(?<days>${listOf(`${DAY}(?:-${DAY})?`)}):? ?)?(?<spans>${listOf(`${TIME}-${TIME}`)}|off|closed)(?<separator>[;, ]|$)`,
+  `(?:(?<days>${listOf(`(?:ph|${DAY}(?:-${DAY})?)`)}):? ?)?(?<spans>${listOf(`${TIME}-${TIME}`)}|off|closed)(?<separator>[;, ]|$)`,
   'gy',
 );
 
@@ -62,7 +62,7 @@ function readWeek(text) {
   for (const [index, { groups }] of rules.entries()) {
     const spans = /^\d/.test(groups.spans) ? groups.spans.split(',').map(readSpan) : [];
     if (spans.includes(null) || (!groups.days && index > 0)) return null;
-    const adds = rules[index - 1]?.groups.separator === ',' && spans.length > 0;
+    const adds = rules[index - 1]?.groups.separator !== ';' && spans.length > 0;
     for (const day of groups.days ? readDays(groups.days) : EVERY_DAY) {
       week[day] = adds ? [...week[day], ...spans] : spans;
     }

@@ -7,7 +7,8 @@ const DECIMAL = new RegExp(`^(?<degrees>(?:${NUMBER})(?:e[+-]?\\d+)?) ?[°º]?$`
 const SEXAGESIMAL = new RegExp(
   `^(?<degrees>\\d+) ?[°º] ?(?<minutes>${NUMBER}) ?['′’] ?(?:(?<seconds>${NUMBER}) ?(?:["″”]|''))?$`,
 );
-const SIGNED = /^'?(?<before>[+\-−–nsew])? ?(?<size>.*?) ?(?<after>[nsew])?$/;
+const SIGNED = /^'?(?<before>[+\-−–(nsew])? ?(?<size>.*?) ?(?<after>[-)nsew])?$/;
+const FULL_WIDTH = /[！-～]/g;
 
 const WKT_POINT = /^point ?\( ?(?<lng>\S+) (?<lat>[^\s)]+) ?\)$/i;
 const PAIR = /^\(? ?(?<lat>-?\d+[.,]\d+) ?[,; ] ?(?<lng>-?\d+[.,]\d+) ?\)?$/;
@@ -20,11 +21,13 @@ const NAMED_TOWN_KM = 50;
 
 const toNumber = (text = '0') => Number(text.replace(',', '.'));
 
-/** Reads `-75.16`, `-75,16`, `75.16 W` or `75°9'36"W`. */
+/** Reads `-75.16`, `-75,16`, `(75.16)`, `75.16 W` or `75°9'36"W`. */
 function readDegrees(text, axis, hemispheres) {
-  const { before = '', size, after = '' } = SIGNED.exec(text.toLowerCase()).groups;
+  const plain = text.replace(FULL_WIDTH, (sign) => sign.normalize('NFKC')).toLowerCase();
+  const { before = '', size, after = '' } = SIGNED.exec(plain).groups;
   const parts = (DECIMAL.exec(size) ?? SEXAGESIMAL.exec(size))?.groups;
-  if (!parts) throw new RowProblem(`the ${axis} ${quoted(text)} is not a number of degrees`);
+  if (!parts || (before === '(') !== (after === ')'))
+    throw new RowProblem(`the ${axis} ${quoted(text)} is not a number of degrees`);
 
   const sign = before + after;
   const hemisphere = /[nsew]/.exec(sign)?.[0];
@@ -33,7 +36,7 @@ function readDegrees(text, axis, hemispheres) {
   }
   const degrees =
     toNumber(parts.degrees) + toNumber(parts.minutes) / 60 + toNumber(parts.seconds) / 3600;
-  return /[-−–sw]/.test(sign) ? -degrees : degrees;
+  return /[-−–sw]|\(\)/.test(sign) ? -degrees : degrees;
 }
 
 function positionText({ lat, lng, position = '' }) {

@@ -4,7 +4,7 @@ import { importKeyOf } from '../database/imports.js';
 import { findStreetAddress, withoutUnit } from '../gazetteer/addresses.js';
 import { placeKey } from '../gazetteer/words.js';
 import { postcodeOf } from './addresses.js';
-import { RESTAURANT_COLUMNS } from './columns.js';
+import { RESTAURANT_COLUMNS, withoutZeroDecimals } from './columns.js';
 import { readHours } from './hours.js';
 import { isOpenStreetMapId, mergeListings } from './listingMerge.js';
 import { readPosition } from './positions.js';
@@ -71,7 +71,7 @@ function read(fields, { gazetteer, credit }) {
   const address = readAddress(fullAddress(street, { ...fields, postcode }));
   const point = addressPointOf(street, { town: readAddress(town), postcode, lat, lng });
   const nameIsAddress = street && !point && findStreetAddress(name)?.streetType;
-  const placeId = readId(fields.id) || null;
+  const placeId = readId(withoutZeroDecimals(fields.id)) || null;
 
   return {
     name,

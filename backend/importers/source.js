@@ -11,7 +11,7 @@ const OPEN_ERRORS = { ENOENT: 'there is no such file', EACCES: 'permission is de
 const NOT_IMPORTABLE = [
   [/^PK\x03\x04/, 'a workbook or a ZIP archive. Save it as CSV, or unpack it'],
   [/^\s*<[?a-z!]/i, 'XML or HTML. Export it as GeoJSON or CSV'],
-  [/\0/, 'not text. Unpack it or save it as CSV'],
+  [/^.*\0/, 'not text. Unpack it or save it as CSV'],
 ];
 
 async function* textOf(file, encoding) {

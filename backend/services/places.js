@@ -69,8 +69,11 @@ export async function findPlaces(context, text) {
 
   const places = [];
   for (const meaning of located) places.push(...(await mostPrecise(context, meaning)));
-  return places
-    .filter(({ label }, index) => places.findIndex((other) => other.label === label) === index)
+  // Once the street is found in one San Francisco, the others are not meant.
+  const onStreet = places.filter(({ precision }) => ['address', 'street'].includes(precision));
+  const best = onStreet.length > 0 ? onStreet : places;
+  return best
+    .filter(({ label }, index) => best.findIndex((other) => other.label === label) === index)
     .sort((a, b) => PRECISIONS.indexOf(a.precision) - PRECISIONS.indexOf(b.precision))
     .slice(0, MOST_PLACES);
 }
