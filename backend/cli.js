@@ -7,6 +7,7 @@ import importAddresses from './commands/import-addresses.js';
 import importRestaurants from './commands/import-restaurants.js';
 import resetPassword from './commands/reset-password.js';
 import serve from './commands/serve.js';
+import { isOutage } from './database/errors.js';
 
 const COMMANDS = [
   serve,
@@ -26,7 +27,13 @@ for (const addTo of COMMANDS) addTo(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  // A failed connection to a host with several addresses has only its parts' messages.
-  console.error(`error: ${error.message || error.errors?.[0].message}`);
+  console.error(`error: ${explain(error)}`);
   process.exitCode = 1;
+}
+
+function explain(error) {
+  // A failed connection to a host with several addresses has only its parts' messages.
+  const message = error.message || error.errors?.[0].message;
+  if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Set PORT to another.`;
+  return isOutage(error) ? `The database is not available (${message}).` : message;
 }

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -45,14 +46,27 @@ function sqliteDialect(dataDir) {
   });
 }
 
-function openSqlite(dataDir) {
+async function openSqlite(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Database(sqliteFile(dataDir), { timeout: SQLITE_LOCK_WAIT_MS });
-  database.pragma('journal_mode = WAL');
+  await switchToWal(database);
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  database.pragma('secure_delete = FAST');
+  database.pragma('secure_delete = ON');
   return database;
+}
+
+// When two processes open a new file at once, SQLite refuses one of them instead of making it wait.
+async function switchToWal(database) {
+  const giveUpAt = performance.now() + SQLITE_LOCK_WAIT_MS;
+  for (;;) {
+    try {
+      return database.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (error.code !== 'SQLITE_BUSY' || performance.now() > giveUpAt) throw error;
+      await pause(10);
+    }
+  }
 }
 
 function postgresDialect(connectionString) {

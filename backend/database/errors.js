@@ -1,9 +1,3 @@
-const UNIQUE_VIOLATIONS = new Set([
-  '23505',
-  'SQLITE_CONSTRAINT_UNIQUE',
-  'SQLITE_CONSTRAINT_PRIMARYKEY',
-]);
-
 // PostgreSQL's classes 08 (connection), 53 (out of resources) and 57P (shutting down or starting),
 // then the socket's errors, then SQLite's.
 const OUTAGE_CODE =
@@ -12,8 +6,6 @@ const OUTAGE_CODE =
 // The errors that `pg` raises itself carry no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
-
-export const isUniqueViolation = (error) => UNIQUE_VIOLATIONS.has(error.code);
 
 /** The database cannot answer now, and the same request may succeed later. */
 export const isOutage = (error) =>

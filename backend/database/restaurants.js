@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { assessRestaurant, utcDate } from '@fee-guide/rules';
+import { assessRestaurant, feeOf, utcDate } from '@fee-guide/rules';
 import { sql } from 'kysely';
 import { readPage } from './keyset.js';
 import { withinKm } from './search/area.js';
@@ -105,7 +105,7 @@ export function assessmentColumns(assessment, instant) {
     score,
     shield,
     staleOn,
-    contradicted: fees.some(isContradicted) ? 1 : 0,
+    contradicted: contradictedFees(fees).length > 0 ? 1 : 0,
     scoreUpdatedAt: instant.toISOString(),
     assessment: JSON.stringify({ fees, unverified, arithmetic }),
     evidence: JSON.stringify(evidence),
@@ -113,7 +113,9 @@ export function assessmentColumns(assessment, instant) {
   };
 }
 
-export const isContradicted = (fee) => fee.dinersReport !== null;
+/** The owner's fees that diners contradict, with several other fees as their sum. */
+export const contradictedFees = (fees) =>
+  fees.filter((fee) => fee.dinersReport !== null).map((fee) => feeOf(fees, fee.type));
 
 export const insertRestaurant = (db, row) =>
   db.insertInto('restaurants').values(row).returningAll().executeTakeFirstOrThrow();

@@ -9,7 +9,7 @@ import {
   restaurantIdsTouchedBy,
   updateUser,
 } from '../database/users.js';
-import { conflict, notFound } from '../errors.js';
+import { conflict } from '../errors.js';
 import { recomputeRestaurant } from './recompute.js';
 import { hashPassword } from './secrets.js';
 import { startSession } from './sessions.js';
@@ -47,7 +47,7 @@ export const deleteAccount = ({ db, now }, user) =>
 /** The account that an operator names on the command line. */
 export async function accountOf(db, typedEmail) {
   const user = await findUserByEmail(db, typedEmail.trim().toLowerCase());
-  if (!user) throw notFound(`account: ${typedEmail}`);
+  if (!user) throw new Error(`No account has the email ${typedEmail}.`);
   return user;
 }
 

@@ -1,6 +1,6 @@
 import { decideClaims, findClaim, pageOfClaimsToModerate } from '../../database/claims.js';
 import { deleteOwnerFees } from '../../database/ownerFees.js';
-import { isContradicted, staleClaimedIds, updateRestaurant } from '../../database/restaurants.js';
+import { contradictedFees, staleClaimedIds, updateRestaurant } from '../../database/restaurants.js';
 import { conflict, forbidden } from '../../errors.js';
 import { claimKey } from '../claims.js';
 import { toPage } from '../paging.js';
@@ -17,7 +17,7 @@ export async function listClaims({ db, now }, { status, ...page }, moderator) {
   return toPage(claims, page.limit, claimKey, (claim) => ({
     ...claim,
     own: claim.userId === moderator.id,
-    contradictions: claim.status === 'approved' ? claim.listingFees.filter(isContradicted) : [],
+    contradictions: claim.status === 'approved' ? contradictedFees(claim.listingFees) : [],
   }));
 }
 

@@ -5,6 +5,9 @@ import { testGazetteer } from './gazetteer.js';
 
 const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
+// The program needs the built gazetteer.
+testGazetteer();
+
 /** Runs one command to its end, and gives `{ code, stdout, stderr }`. */
 export const runCli = (args, env) =>
   new Promise((resolve) => {
@@ -18,7 +21,6 @@ export const runCli = (args, env) =>
 
 /** `serve` in a process of its own, on a free port. `stop(signal)` gives its exit code. */
 export async function spawnServer(env) {
-  testGazetteer();
   const child = spawn(process.execPath, [CLI, 'serve'], {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...env },
   });
