@@ -1,6 +1,13 @@
 import { CHARGE_TYPES, feeOf, SCORING } from '@fee-guide/rules';
 import i18n from '../../locales';
-import { briefFee, coverageText, dinersReportText, unverifiedCharges } from './feeWords';
+import {
+  briefFee,
+  briefFigure,
+  coverageText,
+  dotted,
+  dinersReportText,
+  unverifiedCharges,
+} from './feeWords';
 import TagList from './TagList';
 
 const t = i18n.getFixedT(null, 'fees');
@@ -16,11 +23,11 @@ function feesWorthNaming({ fees, arithmetic }) {
 }
 
 function tagsOfFee(fee, currency) {
-  const name = briefFee(fee, currency);
   if (isContradicted(fee)) {
     const detail = dinersReportText(fee, currency);
-    return { icon: 'people', label: t('qualified', { fee: name, detail }) };
+    return { icon: 'people', label: dotted(briefFigure(fee, currency), detail) };
   }
+  const name = briefFee(fee, currency);
   return fee.replacesTip ? [name, t('replacesTip.true')] : name;
 }
 

@@ -1,6 +1,6 @@
 import { FEE_TYPES } from '@fee-guide/rules';
 import i18n from '../../locales';
-import { briefFee, feeDetails, tipRangeAmount } from './feeWords';
+import { briefFee, dotted, feeDetails, tipRangeAmount } from './feeWords';
 import TagList from './TagList';
 
 const t = i18n.getFixedT(null, 'fees');
@@ -19,11 +19,8 @@ export function reportPhrases(report, currency) {
   })).filter(({ value }) => value !== null);
   const [low, high] = given.filter(({ type }) => type.startsWith('tip_prompt'));
 
-  function qualified(fee, details) {
-    const [detail] = fee.value > 0 ? feeDetails(details) : [];
-    const name = briefFee(fee, currency);
-    return detail ? t('qualified', { fee: name, detail }) : name;
-  }
+  const qualified = (fee, details) =>
+    dotted(briefFee(fee, currency), ...(fee.value > 0 ? feeDetails(details) : []));
 
   return given.flatMap((fee) => {
     if (high && fee === low) return presetsText(low, high);

@@ -4,14 +4,17 @@ import { formatDay, formatMoney, formatNumber, formatPercent } from '../../utils
 
 const t = i18n.getFixedT(null, 'fees');
 
+export const dotted = (...phrases) => phrases.filter(Boolean).join(' · ');
+
 /** Takes a fee type, or 'tip_prompt' for the two presets together. */
 export const feeName = (type) => t(`name.${type}`);
 
+const figure = ({ mode, value }, currency, options) =>
+  mode === 'percent' ? formatPercent(value) : formatMoney(value, currency, options);
+
 /** "4%", "$2.00" or "None". With `short`, "$2". */
-export function feeAmount({ mode, value }, currency, options) {
-  if (value === 0) return t('none');
-  return mode === 'percent' ? formatPercent(value) : formatMoney(value, currency, options);
-}
+export const feeAmount = (fee, currency, options) =>
+  fee.value === 0 ? t('none') : figure(fee, currency, options);
 
 /** "20–25%", for the `low` and `high` presets. */
 export function tipRangeAmount({ low, high }) {
@@ -19,11 +22,13 @@ export function tipRangeAmount({ low, high }) {
   return t('range', { low: formatNumber(low.value), high: formatPercent(high.value) });
 }
 
-/** A fee in the few words of a tag: "Service 4%", "$2 fee" or "No card surcharge". */
+/** "Service 4%", "$2 fee" or "Card 0%". */
+export const briefFigure = (fee, currency) =>
+  t(`brief.${fee.type}`, { amount: figure(fee, currency, { short: true }) });
+
+/** The same, but 0 reads as "No card surcharge". */
 export const briefFee = (fee, currency) =>
-  fee.value === 0
-    ? t(`briefNone.${fee.type}`)
-    : t(`brief.${fee.type}`, { amount: feeAmount(fee, currency, { short: true }) });
+  fee.value === 0 ? t(`briefNone.${fee.type}`) : briefFigure(fee, currency);
 
 /** "Owner-verified" or "Diner-reported ×6". */
 export const feeSource = (fee) => t(`source.${fee.source}`, { reports: fee.reportCount });
@@ -38,8 +43,7 @@ export function feeProvenance(fee) {
 /** What is known of a fee beyond its amount, one phrase each. */
 export function feeDetails(fee, currency) {
   const { label, parts = [], partyMin, serviceKind, replacesTip, removable } = fee;
-  const partText = (part) =>
-    t('qualified', { fee: part.label ?? feeName(part.type), detail: feeAmount(part, currency) });
+  const partText = (part) => dotted(part.label ?? feeName(part.type), feeAmount(part, currency));
   return [
     label,
     ...parts.map(partText),

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { publishOwnerDetails } from '../../api/claims';
 import { errorText } from '../../utils/errorText';
@@ -14,6 +15,14 @@ import HoursFields from './HoursFields';
 import { ownerFormSchema, ownerFormValues, readHours } from './ownerForm';
 import ScorePreview from './ScorePreview';
 
+/** One field can settle another's error, as the highest preset does the lowest's. */
+function RecheckOnChange({ form: { control, trigger }, active }) {
+  const typed = useWatch({ control, compute: JSON.stringify });
+  const recheck = useEffectEvent(() => active && trigger());
+  useEffect(() => void recheck(), [typed]);
+  return null;
+}
+
 export default function OwnerEditor({ restaurant, ...pageProps }) {
   const { t } = useTranslation('owner');
   const { id, name, currency } = restaurant;
@@ -23,7 +32,7 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
     defaultValues: published,
   });
   const { control } = form;
-  const { isSubmitting } = form.formState;
+  const { isSubmitted, isSubmitting } = form.formState;
 
   async function publish({ fees, hours }) {
     // Hours that came from an import stay the importer's to update, unless the owner changed them.
@@ -61,6 +70,7 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
       <ScorePreview control={control} restaurant={restaurant} />
       <WorthKnowingFields control={control} restaurant={restaurant} />
       <HoursFields form={form} />
+      <RecheckOnChange form={form} active={isSubmitted} />
       <FormExit control={control} afterSave={`/restaurant/${id}`} />
     </Page>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../providers/AccountProvider';
+import { dotted } from '../fees/feeWords';
 import AppText from '../kit/AppText';
 import Divider from '../kit/Divider';
 import MenuRow from '../kit/MenuRow';
@@ -26,12 +27,12 @@ function ListingAction({ name, icon, href }) {
 export default function AboutPanel({ restaurant }) {
   const { t } = useTranslation('restaurant');
   const { user } = useAccount();
-  const { id, address, cuisine, claimed, credit } = restaurant;
+  const { id, name, address, cuisine, claimed, credit } = restaurant;
 
   return (
     <Panel flush title={t('about.title')} icon="location">
       <View className="gap-1 p-3.5">
-        {Boolean(cuisine) && <AppText variant="label">{cuisine}</AppText>}
+        <AppText variant="label">{dotted(name, cuisine)}</AppText>
         <AppText selectable>{address || t('about.noAddress')}</AppText>
         {claimed && <Tag icon="check" label={t('about.claimed')} />}
         {credit && (

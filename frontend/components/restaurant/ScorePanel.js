@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../kit/AppText';
 import Divider from '../kit/Divider';
 import Panel from '../kit/Panel';
 import ShieldBadge from '../kit/ShieldBadge';
 import { coverageLine, disagreementLine, headline, lineLabel, linePoints } from './scoreWords';
+
+const NARROWEST_FOR_TWO_COLUMNS = 360;
 
 function Arithmetic({ lines, currency }) {
   const { t } = useTranslation('restaurant');
@@ -22,36 +24,48 @@ function Arithmetic({ lines, currency }) {
   );
 }
 
+function Workings({ restaurant: { score, arithmetic, currency } }) {
+  const { t } = useTranslation('restaurant');
+  return (
+    <View className="gap-1.5">
+      <Divider />
+      {score === null ? (
+        <AppText variant="small">{t('score.howToStart')}</AppText>
+      ) : (
+        <Arithmetic lines={arithmetic.lines} currency={currency} />
+      )}
+    </View>
+  );
+}
+
 /** The shield, with the sum that gives its number. Other props go to the panel. */
 export default function ScorePanel({ restaurant, ...props }) {
-  const { t } = useTranslation('restaurant');
-  const { score, shield, arithmetic, currency } = restaurant;
+  const { width, fontScale } = useWindowDimensions();
+  const fitsBesideShield = width / fontScale >= NARROWEST_FOR_TWO_COLUMNS;
   const disagreement = disagreementLine(restaurant);
 
   return (
     <Panel {...props}>
-      <View className="flex-row items-center gap-2.5">
-        <ShieldBadge score={score} shield={shield} size="large" />
-        <View className="flex-1">
-          <AppText variant="heading" level={2}>
-            {headline(restaurant)}
-          </AppText>
-          <AppText variant="small" tone="muted">
-            {coverageLine(restaurant)}
-          </AppText>
-          {disagreement && (
-            <AppText variant="small" tone="muted">
-              {disagreement}
+      <View className="flex-row flex-wrap items-center justify-center gap-2.5">
+        <ShieldBadge score={restaurant.score} shield={restaurant.shield} size="large" />
+        <View className="max-w-full grow basis-[9rem] gap-1.5">
+          <View>
+            <AppText variant="heading" level={2}>
+              {headline(restaurant)}
             </AppText>
-          )}
-          <Divider className="my-1.5" />
-          {score === null ? (
-            <AppText variant="small">{t('score.howToStart')}</AppText>
-          ) : (
-            <Arithmetic lines={arithmetic.lines} currency={currency} />
-          )}
+            <AppText variant="small" tone="muted">
+              {coverageLine(restaurant)}
+            </AppText>
+            {disagreement && (
+              <AppText variant="small" tone="muted">
+                {disagreement}
+              </AppText>
+            )}
+          </View>
+          {fitsBesideShield && <Workings restaurant={restaurant} />}
         </View>
       </View>
+      {!fitsBesideShield && <Workings restaurant={restaurant} />}
     </Panel>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatMonth } from '../../utils/format';
 import { useWallClock } from '../hours/useWallClock';
 import AppText from '../kit/AppText';
+import Divider from '../kit/Divider';
 
 const SMALLEST_DOT = 8;
 const LARGEST_DOT = 14;
@@ -38,17 +39,22 @@ function Lane({ lane, days, start }) {
   );
 }
 
-/** Votes by visit day: on the bar where they count, and under it where they don't. */
+/** Votes by visit day: on the bar where they count, and off it where they don't. */
 export default function VotesPlot({ days, summary }) {
   const { t } = useTranslation('restaurant');
   const start = addDays(useWallClock().slice(0, 10), -LIVE_DAYS);
+  const hasVotes = (lane) => days.some((day) => day[lane] > 0);
 
   return (
     <View accessible role="img" aria-label={summary} className="gap-px pt-1">
-      <View className="rounded-full bg-band">
-        <Lane lane="counted" days={days} start={start} />
-      </View>
-      {days.some((day) => day.uncounted > 0) && <Lane lane="uncounted" days={days} start={start} />}
+      {hasVotes('counted') ? (
+        <View className="rounded-full bg-band">
+          <Lane lane="counted" days={days} start={start} />
+        </View>
+      ) : (
+        <Divider className="absolute inset-x-0 top-[11px]" />
+      )}
+      {hasVotes('uncounted') && <Lane lane="uncounted" days={days} start={start} />}
       <View className="flex-row justify-between">
         <AppText variant="caption" tone="muted">
           {formatMonth(start)}

@@ -34,7 +34,7 @@ function Topic({ name, icon }) {
 function Shields() {
   const { t } = useTranslation('scores');
   return (
-    <Panel title={t('shields.title')} icon="shield">
+    <Panel title={t('shields.title')} icon="shield-check">
       <View className="flex-row flex-wrap justify-around gap-2">
         {SHIELD_BANDS.map(({ shield, from, to }) => (
           <View key={shield} className="items-center">
