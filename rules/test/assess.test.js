@@ -128,11 +128,7 @@ describe('what a report did', () => {
     ['verified', service(20), [...oldGuard, ...newcomers]],
     ['confirmed', service(4), [service(4), service(4)]],
     ['confirmed', service(4, 0, mine), [service(4, 3, mine), service(4)]],
-    [
-      'confirmed',
-      service(4.5),
-      [service(4, 9), service(4, 9), service(4.5, 9), service(5), service(5)],
-    ],
+    ['confirmed', service(4.5), [service(4), service(4)]],
     ['confirmed', service(5), [], { ownerFees }],
     ['differs', service(9), [service(4), service(4)]],
     ['differs', service(9), [service(9)], { ownerFees }],
