@@ -1,8 +1,9 @@
 import '../global.css';
 import '../locales';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import '../utils/zodWithoutEval';
 import CrashBoundary from '../components/crash/CrashBoundary';
 import AppFrame from '../components/navigation/AppFrame';
+import GestureRoot from '../components/navigation/GestureRoot';
 import { startCrashReports } from '../crashReports';
 import AppProviders from '../providers/AppProviders';
 
@@ -13,12 +14,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <CrashBoundary>
         <AppProviders>
           <AppFrame />
         </AppProviders>
       </CrashBoundary>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -52,6 +52,8 @@ export default function AccountProvider({ children }) {
         const { user } = latest.current;
         await eraseAccount();
         await switchTo(null);
+        // The account's reports counted in scores that are on show.
+        queryClient.invalidateQueries({ refetchType: 'none' });
         await eraseUserData(user.id);
       },
       async refreshUser() {

@@ -35,9 +35,14 @@ export default function SignInSettings() {
     <Panel flush icon="key" title={t('settings')}>
       <MenuRow label={t('change.title')} onPress={() => router.push('/change-password')} />
       <Divider />
-      <MenuRow label={t('signOut.title')} onPress={leave} />
+      <MenuRow label={t('signOut.title')} endIcon="sign-out" onPress={leave} />
       <Divider />
-      <MenuRow label={t('delete.title')} tone="error" onPress={() => setConfirming(true)} />
+      <MenuRow
+        label={t('delete.title')}
+        endIcon="trash"
+        tone="error"
+        onPress={() => setConfirming(true)}
+      />
       <ConfirmDialog
         destructive
         visible={confirming}

@@ -1,4 +1,5 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useRoute } from '@react-navigation/native';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useAccount } from '../../providers/AccountProvider';
 
@@ -14,7 +15,8 @@ export const safeNext = (next) =>
  */
 export default function useReturnAfterSignIn() {
   const signedIn = Boolean(useAccount().user);
-  const next = safeNext(useLocalSearchParams().next);
+  // `useLocalSearchParams` would decode the destination's own query a second time.
+  const next = safeNext(useRoute().params?.next);
 
   useFocusEffect(
     useCallback(() => {

@@ -4,7 +4,14 @@ import Glyph from './Glyph';
 import Tappable from './Tappable';
 
 /** A row of a flush `Panel` that leads somewhere. */
-export default function MenuRow({ label, hint, icon, tone = 'ink', ...props }) {
+export default function MenuRow({
+  label,
+  hint,
+  icon,
+  endIcon = 'chevron-right',
+  tone = 'ink',
+  ...props
+}) {
   return (
     <Tappable className="flex-row items-center gap-3 px-3.5 py-3" {...props}>
       {icon && <Glyph name={icon} tone={tone === 'ink' ? 'brand' : tone} />}
@@ -18,7 +25,7 @@ export default function MenuRow({ label, hint, icon, tone = 'ink', ...props }) {
           </AppText>
         )}
       </View>
-      <Glyph name="chevron-right" tone="muted" />
+      <Glyph name={endIcon} tone="muted" />
     </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from './AppText';
 import GlyphButton from './GlyphButton';
@@ -28,13 +28,7 @@ export default function Sheet({ visible, title, onClose, footer, children }) {
             style={{ paddingTop: insets.top + 24 }}
           >
             <View
-              aria-hidden
-              className="absolute inset-0"
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
-            />
-            <View
-              className="w-full max-w-page shrink self-center rounded-t-[24px] bg-page sm:mb-6 sm:max-w-[480px] sm:rounded-[24px]"
+              className="z-10 w-full max-w-page shrink self-center rounded-t-[24px] bg-page sm:mb-6 sm:max-w-[480px] sm:rounded-[24px]"
               style={{ paddingBottom: insets.bottom + 12 }}
             >
               <View className="flex-row items-center py-2 pl-4 pr-2">
@@ -51,6 +45,7 @@ export default function Sheet({ visible, title, onClose, footer, children }) {
               </ScrollView>
               {footer && <View className="gap-2 px-4 pt-2">{footer}</View>}
             </View>
+            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
           </View>
         </KeyboardAvoidingView>
       </PaletteScope>

@@ -17,7 +17,7 @@ export default function ShieldMark({ score, shield, size }) {
       <View className={LAYER}>
         <Ionicons name="shield" size={size} color={edge} />
       </View>
-      <View className={LAYER}>
+      <View className={LAYER} style={{ paddingBottom: 1 }}>
         <Ionicons name="shield" size={size - 4} color={fill} />
       </View>
       <View className={LAYER} style={{ paddingBottom: size * 0.1 }}>

@@ -6,7 +6,7 @@ import Tappable from './Tappable';
 export default function TextLink({ label, href, tone = 'brand', className = '', ...props }) {
   return (
     <Tappable
-      className={`justify-center ${className}`}
+      className={`max-w-full justify-center ${className}`}
       {...(href && { role: 'link', onPress: () => router.push(href) })}
       {...props}
     >

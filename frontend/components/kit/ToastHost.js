@@ -4,6 +4,8 @@ import Toast from 'react-native-toast-message';
 import { PANEL_SHADOW } from '../../theme/shadow';
 import AppText from './AppText';
 
+const ABOVE_TABS_AND_FOOTERS = 84;
+
 function renderToast({ isVisible, text1: title, text2: detail }) {
   if (!isVisible) return null;
   return (
@@ -27,10 +29,16 @@ function renderToast({ isVisible, text1: title, text2: detail }) {
 const TOAST_TYPES = { app: renderToast };
 
 export default function ToastHost() {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
     <View className="pointer-events-none absolute inset-0">
-      <Toast config={TOAST_TYPES} type="app" topOffset={top + 8} swipeable={false} />
+      <Toast
+        config={TOAST_TYPES}
+        type="app"
+        position="bottom"
+        bottomOffset={bottom + ABOVE_TABS_AND_FOOTERS}
+        swipeable={false}
+      />
     </View>
   );
 }

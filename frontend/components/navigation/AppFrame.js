@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAccount } from '../../providers/AccountProvider';
 import { useAppearance, usePalette } from '../../providers/AppearanceProvider';
@@ -14,7 +15,7 @@ import ToastHost from '../kit/ToastHost';
 preventAutoHideAsync();
 
 // Off by default on the web, where the tabs behind the open one would then keep their tab stops.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const guardScreen = ({ children }) => <CrashBoundary insideNavigator>{children}</CrashBoundary>;
 

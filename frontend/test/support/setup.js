@@ -20,6 +20,7 @@ jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-location', () => require('./device').location);
 jest.mock('expo-haptics');
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
