@@ -14,6 +14,7 @@ import {
 import pg from 'pg';
 
 const SQLITE_LOCK_WAIT_MS = 15_000;
+const SQLITE_STATEMENTS_KEPT = 200;
 const POSTGRES_CONNECT_WAIT_MS = 15_000;
 
 export const sqliteFile = (dataDir) => path.join(dataDir, 'fee-guide.sqlite');
@@ -40,7 +41,7 @@ class ImmediateSqliteDriver extends SqliteDriver {
 }
 
 function sqliteDialect(dataDir) {
-  const config = { database: () => openSqlite(dataDir) };
+  const config = { database: async () => keepingStatements(await openSqlite(dataDir)) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateSqliteDriver(config),
   });
@@ -67,6 +68,25 @@ async function switchToWal(database) {
       await pause(10);
     }
   }
+}
+
+// Kysely prepares every query anew, which often takes SQLite longer than to run it.
+function keepingStatements(database) {
+  const statements = new Map();
+  return {
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(text) {
+      const statement = statements.get(text) ?? database.prepare(text);
+      statements.delete(text);
+      statements.set(text, statement);
+      if (statements.size > SQLITE_STATEMENTS_KEPT)
+        statements.delete(statements.keys().next().value);
+      return statement;
+    },
+  };
 }
 
 function postgresDialect(connectionString) {
