@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { publishOwnerDetails } from '../../api/claims';
@@ -16,10 +16,9 @@ import { ownerFormSchema, ownerFormValues, readHours } from './ownerForm';
 import ScorePreview from './ScorePreview';
 
 /** One field can settle another's error, as the highest preset does the lowest's. */
-function RecheckOnChange({ form: { control, trigger }, active }) {
+function RecheckOnChange({ form: { control, trigger } }) {
   const typed = useWatch({ control, compute: JSON.stringify });
-  const recheck = useEffectEvent(() => active && trigger());
-  useEffect(() => void recheck(), [typed]);
+  useEffect(() => void trigger(), [typed, trigger]);
   return null;
 }
 
@@ -32,7 +31,8 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
     defaultValues: published,
   });
   const { control } = form;
-  const { isSubmitted, isSubmitting } = form.formState;
+  const { errors, isSubmitting } = form.formState;
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
 
   async function publish({ fees, hours }) {
     // Hours that came from an import stay the importer's to update, unless the owner changed them.
@@ -70,7 +70,7 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
       <ScorePreview control={control} restaurant={restaurant} />
       <WorthKnowingFields control={control} restaurant={restaurant} />
       <HoursFields form={form} />
-      <RecheckOnChange form={form} active={isSubmitted} />
+      {hasFieldErrors && <RecheckOnChange form={form} />}
       <FormExit control={control} afterSave={`/restaurant/${id}`} />
     </Page>
   );

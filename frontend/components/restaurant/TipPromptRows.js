@@ -11,9 +11,16 @@ import FeeRow from './FeeRow';
 
 /** Most diners give both presets, and then one account of the evidence serves for the two. */
 function shareEvidence(presets) {
-  const isDisputed = ({ fee, recent }) => fee.dinersReport !== null || Boolean(recent);
-  const [low, high] = presets.map(({ fee, days }) => JSON.stringify([feeProvenance(fee), days]));
+  const source = ({ fee, unverified }) => (fee ? feeProvenance(fee) : unverified[0].visitDate);
+  const isDisputed = ({ fee, recent }) => Boolean(recent) || Number.isFinite(fee?.dinersReport);
+  const [low, high] = presets.map((facts) => JSON.stringify([source(facts), facts.days]));
   return low === high && !presets.some(isDisputed);
+}
+
+/** The range of a first report, which nobody has confirmed yet. */
+function unverifiedRange(presets) {
+  if (!presets.every(({ unverified }) => unverified.length === 1)) return null;
+  return shareEvidence(presets) ? tipRange(presets.map(({ unverified }) => unverified[0])) : null;
 }
 
 function RangeEvidence({ presets }) {
@@ -34,13 +41,17 @@ function RangeEvidence({ presets }) {
 export default function TipPromptRows({ restaurant }) {
   const low = factsOf(restaurant, 'tip_prompt_low');
   const high = factsOf(restaurant, 'tip_prompt_high');
-  const range = tipRange(restaurant.fees);
+  const range = tipRange(restaurant.fees) ?? unverifiedRange([low, high]);
   const name = feeName('tip_prompt');
 
   if (range) {
     return (
       <View role="group" aria-label={name} className="gap-1">
-        <FeeHeading name={name} amount={tipRangeAmount(range)} standing="verified" />
+        <FeeHeading
+          name={name}
+          amount={tipRangeAmount(range)}
+          standing={low.fee ? 'verified' : 'unverified'}
+        />
         <RangeEvidence presets={[low, high]} />
       </View>
     );

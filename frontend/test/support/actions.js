@@ -1,0 +1,11 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+// Each waits for its target, and then for the form validation that it sets off.
+
+export const press = async (name, role = 'button') =>
+  fireEventAsync.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
