@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { boxesAround, cellOf, cellsIn } from './search/grid.js';
+import { slicesOf } from './slices.js';
 
 const MOST_POINTS = 100;
 
@@ -22,13 +23,16 @@ const houseNumberOf = ({ house }) => Number(/\d{1,8}/.exec(house)?.[0] ?? 0);
 
 /** Stores the points that are new, and says how many those were. */
 export async function insertAddressPoints(db, rows) {
-  if (rows.length === 0) return 0;
-  const result = await db
-    .insertInto('address_points')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return Number(result.numInsertedOrUpdatedRows);
+  let added = 0;
+  for (const slice of slicesOf(rows)) {
+    const result = await db
+      .insertInto('address_points')
+      .values(slice)
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirst();
+    added += Number(result.numInsertedOrUpdatedRows);
+  }
+  return added;
 }
 
 const onStreet = (db, { streetKey, streetType }, area) =>

@@ -2,6 +2,7 @@ import { foldText } from '@fee-guide/rules';
 import { sql } from 'kysely';
 import { inTransaction, isPostgres } from './connection.js';
 import { newListingRow } from './restaurants.js';
+import { slicesOf } from './slices.js';
 import { bandOf, bandsIn, boxesAround, cellOf } from './search/grid.js';
 
 const IMPORT_LOCK = 461_053_902;
@@ -20,6 +21,18 @@ const MATCH_COLUMNS = [
   'hoursByOwner',
 ];
 
+/** Suits SQLite's connection to large statements, and to pages that one batch after another changes. */
+export async function tuneForImport(db) {
+  if (isPostgres(db)) return;
+  for (const setting of [
+    'temp_store = memory',
+    'cache_size = -32000',
+    'wal_autocheckpoint = 16000',
+  ]) {
+    await sql`pragma ${sql.raw(setting)}`.execute(db);
+  }
+}
+
 /** A write transaction that waits for any other import's, so that two never add one listing. */
 export const inImportTransaction = (db, work) =>
   inTransaction(db, async (trx) => {
@@ -36,41 +49,38 @@ export const importedListingRow = (listing, instant) => ({
   importKey: importKeyOf(listing),
 });
 
-function namesakesNear(rows, km) {
-  const strips = rows.flatMap((row) =>
-    boxesAround(row, km).flatMap((box) =>
-      bandsIn(box).map(
-        (band) =>
-          sql`(${sql.lit(band)}, ${sql.lit(box.west)}, ${sql.lit(box.east)}, ${row.nameKey})`,
-      ),
+const stripsAround = (row, km) =>
+  boxesAround(row, km).flatMap((box) =>
+    bandsIn(box).map(
+      (band) => sql`(cast(${band} as integer), cast(${box.west} as double precision),
+        cast(${box.east} as double precision), ${row.nameKey})`,
     ),
   );
-  return sql`(select near.id from (values ${sql.join(strips)}) as strip cross join restaurants as near
+
+const idsInStrips = (strips) =>
+  sql`(select near.id from (values ${sql.join(strips)}) as strip cross join restaurants as near
     where near.band = strip.column1 and near.lng between strip.column2 and strip.column3
       and near."nameKey" = strip.column4)`;
-}
 
 /** The listings that share a row's `placeId` or `importKey`, or its name within about `km`. */
 export async function possibleMatches(trx, rows, km) {
-  const valuesOf = (column) => rows.map((row) => row[column]);
   const matches = new Map();
-  for (const [column, values] of [
-    ['placeId', valuesOf('placeId')],
-    ['importKey', valuesOf('importKey')],
-    ['id', namesakesNear(rows, km)],
-  ]) {
-    const found = await trx
-      .selectFrom('restaurants')
-      .select(MATCH_COLUMNS)
-      .where(column, 'in', values)
-      .execute();
-    for (const listing of found) matches.set(listing.id, listing);
+  async function collect(column, values) {
+    const query = trx.selectFrom('restaurants').select(MATCH_COLUMNS).where(column, 'in', values);
+    for (const listing of await query.execute()) matches.set(listing.id, listing);
   }
+
+  for (const column of ['placeId', 'importKey']) {
+    const values = rows.map((row) => row[column]).filter(Boolean);
+    for (const slice of slicesOf(values)) await collect(column, slice);
+  }
+  const strips = rows.flatMap((row) => stripsAround(row, km));
+  for (const slice of slicesOf(strips)) await collect('id', idsInStrips(slice));
   return [...matches.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
 export async function insertListings(trx, rows) {
-  if (rows.length > 0) await trx.insertInto('restaurants').values(rows).execute();
+  for (const slice of slicesOf(rows)) await trx.insertInto('restaurants').values(slice).execute();
 }
 
 /** Writes nothing if it would replace hours that an owner has published in the meantime. */

@@ -33,7 +33,7 @@ const ORDINALS = new Map(
 );
 
 const NUMBERED_STREET = /^0*(\d+)(?:st|nd|rd|th)?$/;
-const JOINED_STRASSE = /^(.{3,}?)(strasse|str)$/;
+const JOINED_STRASSE = /^(.{3,}?)(?:strasse|str)$/;
 const HOUSE_NUMBER = /^\d{1,6}(?:[-/]\d{1,6})?[a-z]?$/;
 const FRACTION = /^\d\/\d$/;
 
@@ -72,26 +72,23 @@ const standardWord = (word) =>
   STREET_TYPES.get(word) ??
   word.replace(NUMBERED_STREET, '$1');
 
-/** A street's name in one spelling. Its type stands apart, because people often leave it out. */
-function standardStreet(typedWords) {
-  const words = typedWords
-    .flatMap((word) => JOINED_STRASSE.exec(word)?.slice(1) ?? word)
-    .map(standardWord);
+/** An address in one spelling. The street's type stands apart, because people often leave it out. */
+function standardAddress(houseWords, streetWords) {
+  const words = [];
+  for (const word of streetWords) {
+    const beforeStrasse = JOINED_STRASSE.exec(word)?.[1];
+    if (beforeStrasse) words.push(beforeStrasse, 'st');
+    else words.push(standardWord(word));
+  }
   const typeAt = words.length - (DIRECTIONS.has(words.at(-1)) ? 2 : 1);
-  const hasType = typeAt > 0 && isStreetType(words[typeAt]);
-  return {
-    streetKey: (hasType ? words.toSpliced(typeAt, 1) : words).join(' '),
-    streetType: hasType ? words[typeAt] : '',
-  };
+  const [streetType = ''] =
+    typeAt > 0 && isStreetType(words[typeAt]) ? words.splice(typeAt, 1) : [];
+  const house = houseWords.join('').replace(/^0+(?=\d)/, '');
+  return { house, streetKey: words.join(' '), streetType };
 }
 
 /** `{ house, streetKey, streetType }` from a house number and a street that are already apart. */
-export const streetAddressOf = (house, street) => ({
-  house: wordsOf(house)
-    .join('')
-    .replace(/^0+(?=\d)/, ''),
-  ...standardStreet(wordsOf(street)),
-});
+export const streetAddressOf = (house, street) => standardAddress(wordsOf(house), wordsOf(street));
 
 /**
  * Reads words as a street address, with the house number first, last or missing (''). Null when
@@ -99,7 +96,7 @@ export const streetAddressOf = (house, street) => ({
  */
 export function readStreetAddress(words) {
   const read = (house, street, complete) => {
-    const address = streetAddressOf(house.join(' '), street.join(' '));
+    const address = standardAddress(house, street);
     return { ...address, complete: complete || address.streetType !== '' };
   };
   if (words.length < 2) return null;
@@ -113,29 +110,32 @@ export function readStreetAddress(words) {
   return street.complete ? street : null;
 }
 
-export const sameStreetType = (a, b) => a === b || a === '' || b === '';
+const sameStreetType = (a, b) => a === b || a === '' || b === '';
 
-/** The addresses that a text may start with: without a comma, the town follows the street. */
-function leadingAddresses(text) {
-  const words = addressParts(text).find((part) => readStreetAddress(part)?.house) ?? [];
-  return words.flatMap((_, last) => {
+const hasHouseNumber = (words) => words.length > 1 && [words[0], words.at(-1)].some(isHouseNumber);
+
+const streetWordsOf = (text) => addressParts(text).find(hasHouseNumber) ?? [];
+
+/** The addresses that words may start with: without a comma, the town follows the street. */
+const leadingAddresses = (words) =>
+  words.flatMap((_, last) => {
     const address = readStreetAddress(words.slice(0, last + 1));
     const next = words[last + 1];
     const mayEndHere = !next || (address?.complete && !isStreetType(next));
     return address?.house && mayEndHere ? [address] : [];
   });
-}
 
 /** The house number and street of a full address, or undefined. */
 export function findStreetAddress(text) {
-  const addresses = leadingAddresses(text);
-  return addresses.at(-1)?.complete ? addresses.at(-1) : addresses[0];
+  const words = streetWordsOf(text);
+  const whole = readStreetAddress(words);
+  return whole?.complete ? whole : leadingAddresses(words)[0];
 }
 
 /** Whether two typed addresses name one house number on one street, however each is spelled. */
 export function sameStreetAddress(first, second) {
-  const others = leadingAddresses(second);
-  return leadingAddresses(first).some((a) =>
+  const others = leadingAddresses(streetWordsOf(second));
+  return leadingAddresses(streetWordsOf(first)).some((a) =>
     others.some(
       (b) =>
         a.house === b.house &&

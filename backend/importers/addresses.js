@@ -8,16 +8,18 @@ import { textField } from './text.js';
 const OPENADDRESSES_CREDIT =
   'OpenAddresses (openaddresses.io) and the authorities that it draws on';
 
+const ZIP_COUNTRIES = ['US', 'PR', 'VI'];
+
 const readHouse = textField('number', 20);
 const readStreet = textField('street', 100);
 const readTown = textField('city', 100);
 const readPostcode = textField('postcode', 20);
 
-/** A US ZIP code gets back the leading zeros that a spreadsheet dropped. */
+/** A spreadsheet takes a ZIP code for a number: 02134 comes back as 2134, 2,134 or 2134.0. */
 export function postcodeOf(fields, country) {
-  const postcode = withoutZeroDecimals(readPostcode(fields.postcode).replace(/^'/, ''));
-  const isZip = ['US', 'PR', 'VI'].includes(country) && /^\d{3,4}$/.test(postcode);
-  return isZip ? postcode.padStart(5, '0') : postcode;
+  const postcode = readPostcode(fields.postcode).replace(/^'/, '');
+  const digits = /^(\d{0,2})[ ,.']?(\d{3})(?:[.,]00?)?$/.exec(postcode)?.slice(1);
+  return digits && ZIP_COUNTRIES.includes(country) ? digits.join('').padStart(5, '0') : postcode;
 }
 
 export const addressImporter = {

@@ -59,7 +59,7 @@ export const withoutZeroDecimals = (text = '') => text.replace(/^(\d+)[.,]0+$/, 
 /** A cell as one clean line, without the ="…" that keeps a spreadsheet from changing it. */
 export function cleanCell(cell) {
   const text = cell
-    .replace(/[\u200b\u00ad\ufeff]/g, '')
+    .replace(/[\u200b\u00ad\ufeff]|\0+$/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')

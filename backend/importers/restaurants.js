@@ -45,7 +45,8 @@ function fullAddress(street, { town = '', region, postcode }) {
 function addressPointOf(street, place) {
   const address = findStreetAddress(street);
   if (!address) return null;
-  const streetLine = withoutUnit(street.split(',').find(findStreetAddress) ?? street);
+  const partWithHouse = street.includes(',') && street.split(',').find(findStreetAddress);
+  const streetLine = withoutUnit(partWithHouse || street);
   return addressPointRow({ ...place, address, streetLine });
 }
 

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { optionalText } from '@fee-guide/rules';
 import { isPostgres } from '../database/connection.js';
 import { insertCredit } from '../database/credits.js';
-import { inImportTransaction } from '../database/imports.js';
+import { inImportTransaction, tuneForImport } from '../database/imports.js';
 import { SwappedPosition } from './positions.js';
 import { RowProblem } from './problems.js';
 import { readRows } from './source.js';
@@ -61,6 +61,7 @@ async function writeRows({ db, now }, importer, staging, { total, onProgress }) 
   const storedCredits = new Set([null]);
   let written = 0;
 
+  await tuneForImport(db);
   for (const rows of staging.batches(BATCH_ROWS)) {
     const outcomes = await inImportTransaction(db, async (trx) => {
       for (const { credit } of rows) {

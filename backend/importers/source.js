@@ -36,7 +36,7 @@ async function* startingWith(head, rest) {
 }
 
 /**
- * The rows of a CSV or GeoJSON file, told apart by content. Each is `{ line, fields }`, with text
+ * The rows of a CSV or GeoJSON file. Each is `{ line, fields }`, with text
  * for each of `columns` that the row has, or `{ line, cause }` if it cannot be read.
  */
 export async function* readRows(file, columns, encoding) {
@@ -47,7 +47,7 @@ export async function* readRows(file, columns, encoding) {
     const refusal = NOT_IMPORTABLE.find(([start]) => start.test(head.slice(0, 200)));
     if (refusal) throw new Error(`${file} is ${refusal[1]}.`);
 
-    const isJson = /^\s*(\{|\[\s*[[{\]])/.test(head);
+    const isJson = /\.(geo)?json$/i.test(file) || /^\s*(\{|\[\s*[[{\]])/.test(head);
     const whole = startingWith(head, text);
     yield* isJson ? readGeoJson(whole, columns) : readCsv(whole, head, columns);
   } finally {
