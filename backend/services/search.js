@@ -1,5 +1,6 @@
 import { distanceKm, openStatus, utcDate } from '@fee-guide/rules';
 import { findRestaurants, isStale, toSummary } from '../database/restaurants.js';
+import { filtersByScore } from '../database/search/filters.js';
 import { findNearby, sortKeyOf } from '../database/search/nearby.js';
 import { findStaleInArea } from '../database/search/stale.js';
 import { toPage } from './paging.js';
@@ -10,7 +11,8 @@ const LARGEST_BATCH = 1000;
 /** One page of the listed restaurants around `search.lat` and `search.lng`. */
 export async function searchRestaurants({ db, now }, { cursor, limit, ...search }) {
   const instant = now();
-  if (dependsOnScores(search)) {
+  if (search.sort === 'score' || filtersByScore(search)) {
+    // Any outdated restaurant of the area might belong on the page.
     await refreshStale(db, await findStaleInArea(db, search, utcDate(instant)), instant);
   }
 
@@ -23,10 +25,6 @@ export async function searchRestaurants({ db, now }, { cursor, limit, ...search 
   }));
   return { ...page, items };
 }
-
-/** Then any outdated restaurant of the area might belong on the page, or not belong there. */
-const dependsOnScores = ({ sort, shields, noServiceCharge, noCardSurcharge }) =>
-  sort === 'score' || shields || noServiceCharge || noCardSurcharge;
 
 /** The indexes know opening times to the hour, and the rules settle the minute. */
 async function findOpen(db, search, { after, count }) {

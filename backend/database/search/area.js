@@ -2,8 +2,11 @@
 // with their distance, and takes no trigonometry in SQL.
 
 import { EARTH_RADIUS_KM, toRadians } from '@fee-guide/rules';
-import { sql } from 'kysely';
+import { withValues } from '../prepared.js';
 import { bandsIn, boxesAround } from './grid.js';
+
+export const CHORD = '((x - @x) * (x - @x) + (y - @y) * (y - @y) + (z - @z) * (z - @z))';
+export const IN_CIRCLE = `${CHORD} <= @longestChord`;
 
 // Rounds to a few nanometres. PostgreSQL raises an error where a tiny square underflows.
 const snap = (value) => Math.round(value * 2 ** 50) / 2 ** 50;
@@ -17,22 +20,44 @@ export function unitVector({ lat, lng }) {
   };
 }
 
-export const kmToChord = (km) => (2 * Math.sin(km / EARTH_RADIUS_KM / 2)) ** 2;
+const kmToChord = (km) => (2 * Math.sin(km / EARTH_RADIUS_KM / 2)) ** 2;
 
 export const chordToKm = (chord) => 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(chord) / 2);
 
-/** A restaurant's squared chord from `center`. */
-export function chordFrom(center) {
-  const { x, y, z } = unitVector(center);
-  return sql`((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
+/** The values that `CHORD` and `IN_CIRCLE` take. */
+export const circleValues = (center, km) => ({
+  ...unitVector(center),
+  longestChord: kmToChord(km),
+});
+
+// A cover is the stretches of an index that hold a circle: their `conditions`, and `values`.
+
+export function coverOfBoxes(boxes) {
+  const bands = bandsIn(boxes[0]);
+  // Repeating a band changes no result, and keeps the number of distinct statements small.
+  const slots = Array.from({ length: 2 ** Math.ceil(Math.log2(bands.length)) }, (_, slot) => slot);
+  const inBands = `band in (${slots.map((slot) => `@band${slot}`)})`;
+
+  const values = {};
+  for (const slot of slots) values[`band${slot}`] = bands[slot] ?? bands[0];
+  const conditions = boxes.map(({ west, east }, index) => {
+    values[`west${index}`] = west;
+    values[`east${index}`] = east;
+    return `${inBands} and lng between @west${index} and @east${index}`;
+  });
+  return { conditions, values };
 }
 
-export const inCircle = (center, km) => sql`${chordFrom(center)} <= ${kmToChord(km)}`;
+export const coverOfCells = (cells) => ({
+  conditions: cells.map((_, index) => `cell = @cell${index}`),
+  values: Object.fromEntries(cells.map((cell, index) => [`cell${index}`, cell])),
+});
 
-/** A condition that the band index answers. */
-export const inBox = (box) =>
-  sql`band in (${sql.raw(bandsIn(box).join())}) and lng between ${box.west} and ${box.east}`;
-
-/** The restaurants, listed or not, at most `km` from `center`. */
-export const withinKm = (center, km) =>
-  sql`((${sql.join(boxesAround(center, km).map(inBox), sql` or `)}) and ${inCircle(center, km)})`;
+/** A Kysely condition for the restaurants, listed or not, at most `km` from `center`. */
+export function withinKm(center, km) {
+  const { conditions, values } = coverOfBoxes(boxesAround(center, km));
+  return withValues(`((${conditions.join(' or ')}) and ${IN_CIRCLE})`, {
+    ...values,
+    ...circleValues(center, km),
+  });
+}

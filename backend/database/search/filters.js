@@ -1,36 +1,36 @@
 import { foldText } from '@fee-guide/rules';
-import { sql } from 'kysely';
-import { hourBitAt, TRAITS } from './keys.js';
+import { hourAt, TRAITS } from './keys.js';
 
-// Written with <>, which PostgreSQL expects most rows to pass. It then walks an index in order
-// and stops at the end of the page, where with = it would gather every row and sort.
-const hasAnyBit = (column, bits) => sql`(${sql.ref(column)} & ${bits}) <> 0`;
+/** Every restaurant has a shield's bit, so this passes them all. */
+const ANY_TRAIT = -1;
 
-const hasAnyTrait = (names) =>
-  hasAnyBit(
-    'traits',
-    names.reduce((bits, name) => bits | TRAITS[name], 0),
-  );
+// Bits are tested with <>, which PostgreSQL expects most rows to pass. It then walks an index in
+// order and stops at the end of the page, where with = it would gather every row and sort.
+const HAS_TRAITS = `listed <> 0 and (traits & @shields) <> 0
+  and (traits & @serviceCharge) <> 0 and (traits & @cardSurcharge) <> 0`;
 
-function containsText(folded) {
-  const pattern = `%${folded.replace(/[!%_]/g, '!$&')}%`;
-  return sql`("nameKey" like ${pattern} escape '!' or "cuisineKey" like ${pattern} escape '!')`;
-}
+const OPEN_THAT_HOUR = `(@hourBit & case cast(@weekday as integer)
+  when 0 then open0 when 1 then open1 when 2 then open2 when 3 then open3
+  when 4 then open4 when 5 then open5 else open6 end) <> 0`;
 
-function openDuringHourOf(clock) {
-  const { column, bit } = hourBitAt(clock);
-  return hasAnyBit(column, bit);
-}
+const HAS_TEXT = `("nameKey" like @pattern escape '!' or "cuisineKey" like @pattern escape '!')`;
 
-/** A search's filters as SQL conditions. `openAt` is only tested to the hour. */
-export function filterConditions({ q, shields, noServiceCharge, noCardSurcharge, openAt }) {
+export const filtersByScore = ({ shields, noServiceCharge, noCardSurcharge }) =>
+  Boolean(shields || noServiceCharge || noCardSurcharge);
+
+/** A search's filters as a `condition` and its `values`. `openAt` is only tested to the hour. */
+export function filterOf({ q, shields, noServiceCharge, noCardSurcharge, openAt }) {
   const text = foldText(q ?? '');
-  return [
-    sql`listed <> 0`,
-    shields && hasAnyTrait(shields),
-    noServiceCharge && hasAnyTrait(['noServiceCharge']),
-    noCardSurcharge && hasAnyTrait(['noCardSurcharge']),
-    openAt && openDuringHourOf(openAt),
-    text && containsText(text),
-  ].filter(Boolean);
+  return {
+    condition: [HAS_TRAITS, openAt && OPEN_THAT_HOUR, text && HAS_TEXT]
+      .filter(Boolean)
+      .join(' and '),
+    values: {
+      shields: shields?.reduce((bits, shield) => bits | TRAITS[shield], 0) ?? ANY_TRAIT,
+      serviceCharge: noServiceCharge ? TRAITS.noServiceCharge : ANY_TRAIT,
+      cardSurcharge: noCardSurcharge ? TRAITS.noCardSurcharge : ANY_TRAIT,
+      pattern: `%${text.replace(/[!%_]/g, '!$&')}%`,
+      ...(openAt && hourAt(openAt)),
+    },
+  };
 }

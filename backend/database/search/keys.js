@@ -44,17 +44,17 @@ export function hoursKeys(hours) {
   const keys = { open0: 0, open1: 0, open2: 0, open3: 0, open4: 0, open5: 0, open6: 0 };
   for (const [from, to] of openSpans(hours)) {
     for (let minute = from - (from % 60); minute < to; minute += 60) {
-      const { column, bit } = hourBit(minute);
-      keys[column] |= bit;
+      const { weekday, hourBit } = hourOf(minute);
+      keys[`open${weekday}`] |= hourBit;
     }
   }
   return keys;
 }
 
 /** Where `hoursKeys` keeps the hour of a wall clock. */
-export const hourBitAt = (clock) => hourBit(minuteOfWeek(clock));
+export const hourAt = (clock) => hourOf(minuteOfWeek(clock));
 
-function hourBit(minute) {
+function hourOf(minute) {
   const hour = Math.floor(minute / 60);
-  return { column: `open${Math.floor(hour / 24)}`, bit: 1 << (hour % 24) };
+  return { weekday: Math.floor(hour / 24), hourBit: 1 << (hour % 24) };
 }

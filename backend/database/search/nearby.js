@@ -1,14 +1,14 @@
-import { sql } from 'kysely';
+import { runPrepared } from '../prepared.js';
 import { SUMMARY_COLUMNS } from '../restaurants.js';
-import { chordFrom, chordToKm, inBox, inCircle } from './area.js';
-import { filterConditions } from './filters.js';
+import { CHORD, chordToKm, circleValues, coverOfBoxes, coverOfCells, IN_CIRCLE } from './area.js';
+import { filterOf, filtersByScore } from './filters.js';
 import { boxesAround, cellsIn } from './grid.js';
 
-/** What each sort orders by. The values of a page's last row are the next page's cursor. */
-export const SORT_KEYS = {
-  distance: ['chord', 'id'],
-  score: ['scoreRank', 'nameKey', 'id'],
-  name: ['nameKey', 'id'],
+/** What each sort orders by, and a key that comes before every row's. */
+const SORTS = {
+  distance: { keys: ['chord', 'id'], start: [-1, ''] },
+  score: { keys: ['scoreRank', 'nameKey', 'id'], start: [-1, '', ''] },
+  name: { keys: ['nameKey', 'id'], start: ['', ''] },
 };
 
 const FIRST_RING_KM = 0.6;
@@ -20,57 +20,72 @@ const SMALL_RADIUS_KM = 1;
 /** Near the poles cells are slivers, and a circle touches too many to ask each. */
 const MOST_CELLS = 24;
 
-export const sortKeyOf = (row, sort) => SORT_KEYS[sort].map((column) => row[column]);
+const quoted = (column) => `"${column}"`;
+const ROW_COLUMNS = SUMMARY_COLUMNS.filter((column) => column !== 'id').map(quoted);
+
+export const sortKeyOf = (row, sort) => SORTS[sort].keys.map((key) => row[key]);
 
 /** Up to `count` rows of a search in its order, from just past the sort key `after`. */
-export function findNearby(db, search, page) {
-  if (search.sort === 'distance') return findInWideningRings(db, search, page);
+export function findNearby(db, search, { after = SORTS[search.sort].start, count }) {
+  if (search.sort === 'distance') return findInWideningRings(db, search, { after, count });
 
   const boxes = boxesAround(search, search.radiusKm);
   const cells = boxes.flatMap(cellsIn);
   const walkCells = search.radiusKm > SMALL_RADIUS_KM && cells.length <= MOST_CELLS;
-  const regions = walkCells ? cells.map((cell) => sql`cell = ${cell}`) : boxes.map(inBox);
-  return mergeRegions(db, search, regions, page);
+  return findInCover(db, search, walkCells ? coverOfCells(cells) : coverOfBoxes(boxes), {
+    after,
+    count,
+  });
 }
 
 async function findInWideningRings(db, search, { after, count }) {
   const rows = [];
-  const startKm = after ? chordToKm(after[0]) : 0;
-  for (let ringKm = FIRST_RING_KM; ; ringKm *= WIDENING) {
-    // A ring of the same area on every page, however far out the page starts.
-    const radiusKm = Math.min(search.radiusKm, Math.hypot(startKm, ringKm));
-    const regions = boxesAround(search, radiusKm).map(inBox);
+  const startKm = chordToKm(Math.max(0, after[0]));
+  const isFiltered = filtersByScore(search) || search.q;
+  for (let ringKm = FIRST_RING_KM * (isFiltered ? WIDENING : 1); ; ringKm *= WIDENING) {
+    // A ring has the same area on every page, however far out the page starts.
+    const reachKm = Math.hypot(startKm, ringKm);
+    const radiusKm = reachKm * 2 > search.radiusKm ? search.radiusKm : reachKm;
+    const cover = coverOfBoxes(boxesAround(search, radiusKm));
     const rest = {
       after: rows.length > 0 ? sortKeyOf(rows.at(-1), 'distance') : after,
       count: count - rows.length,
     };
-    rows.push(...(await mergeRegions(db, { ...search, radiusKm }, regions, rest)));
+    rows.push(...(await findInCover(db, { ...search, radiusKm }, cover, rest)));
     if (rows.length === count || radiusKm === search.radiusKm) return rows;
   }
 }
 
-/** Takes a page from each region's stretch of an index, and reads the rows of the best. */
-async function mergeRegions(db, search, regions, { after, count }) {
-  const keys = SORT_KEYS[search.sort];
-  const valueOf = (key) => (key === 'chord' ? chordFrom(search) : sql.ref(key));
-  const order = sql.join(keys.map(sql.ref));
-  const selected = sql.join(keys.map((key) => sql`${valueOf(key)} as ${sql.ref(key)}`));
-  const conditions = [...filterConditions(search), inCircle(search, search.radiusKm)];
-  if (after) conditions.push(sql`(${sql.join(keys.map(valueOf))}) > (${sql.join(after)})`);
+function findInCover(db, search, cover, { after, count }) {
+  const filter = filterOf(search);
+  return runPrepared(db, pageSql(SORTS[search.sort].keys, cover.conditions, filter.condition), {
+    ...filter.values,
+    ...cover.values,
+    ...circleValues(search, search.radiusKm),
+    ...Object.fromEntries(after.map((value, index) => [`after${index}`, value])),
+    count,
+  });
+}
 
-  const pages = regions.map(
-    (region) => sql`
+/** Takes a page from each stretch of an index, merges them, and reads only the winners' rows. */
+function pageSql(keys, stretches, filter) {
+  const valueOf = (key) => (key === 'chord' ? CHORD : quoted(key));
+  const pageKeys = keys.map((key) => `page.${quoted(key)}`);
+  // SQLite would plan again on every run if the limit were a bare parameter.
+  const firstRows = `order by ${keys.map(quoted)} limit cast(@count as integer)`;
+
+  const pages = stretches.map(
+    (stretch) => `
       select * from (
-        select ${selected} from restaurants
-        where ${sql.join([region, ...conditions], sql` and `)}
-        order by ${order} limit ${count}
-      ) as region`,
+        select ${keys.map((key) => `${valueOf(key)} as ${quoted(key)}`)} from restaurants
+        where ${stretch} and ${filter} and ${IN_CIRCLE}
+          and (${keys.map(valueOf)}) > (${keys.map((_, index) => `@after${index}`)})
+        ${firstRows}
+      ) as stretch`,
   );
-  const pageKeys = sql.join(keys.map((key) => sql.ref(`page.${key}`)));
-  const { rows } = await sql`
-    select ${pageKeys}, ${sql.join(SUMMARY_COLUMNS.filter((column) => column !== 'id').map(sql.ref))}
-    from (${sql.join(pages, sql` union all `)} order by ${order} limit ${count}) as page
+  return `
+    select ${pageKeys}, ${ROW_COLUMNS}
+    from (${pages.join(' union all ')} ${firstRows}) as page
     join restaurants on restaurants.id = page.id
-    order by ${pageKeys}`.execute(db);
-  return rows;
+    order by ${pageKeys}`;
 }

@@ -1,13 +1,15 @@
-import { inCircle } from './area.js';
+import { runPrepared } from '../prepared.js';
+import { circleValues, IN_CIRCLE } from './area.js';
 
-const staleRestaurants = (db, today) =>
-  db.selectFrom('restaurants').select('id').where('staleOn', '<=', today).orderBy('staleOn');
+const STALE = 'select id from restaurants where "staleOn" <= @today';
 
-const idsOf = async (query) => (await query.execute()).map((row) => row.id);
+const idsOf = (rows) => rows.map((row) => row.id);
 
 /** The restaurants of a search's circle whose stored assessment the calendar may have outdated. */
-export const findStaleInArea = (db, search, today) =>
-  idsOf(staleRestaurants(db, today).where(inCircle(search, search.radiusKm)));
+export async function findStaleInArea(db, search, today) {
+  const values = { today, ...circleValues(search, search.radiusKm) };
+  return idsOf(await runPrepared(db, `${STALE} and ${IN_CIRCLE} order by "staleOn"`, values));
+}
 
-export const findLongestStale = (db, today, count) =>
-  idsOf(staleRestaurants(db, today).limit(count));
+export const findLongestStale = async (db, today, count) =>
+  idsOf(await runPrepared(db, `${STALE} order by "staleOn" limit @count`, { today, count }));
