@@ -38,7 +38,7 @@ export const addressImporter = {
       );
     }
 
-    const { lat, lng, country, mayBeSwapped } = readPosition(fields, gazetteer);
+    const { lat, lng, country, doubt } = readPosition(fields, gazetteer);
     const point = addressPointRow({
       address,
       streetLine: `${house} ${street}`,
@@ -50,7 +50,7 @@ export const addressImporter = {
     return {
       point,
       credit: credit ?? OPENADDRESSES_CREDIT,
-      doubt: mayBeSwapped && 'latitude and longitude',
+      doubt,
     };
   },
 

@@ -1,5 +1,7 @@
 import { foldText } from '@fee-guide/rules';
 
+const LONGEST_HEADER = 100;
+
 // Names are listed best first, as `headerKey` writes them.
 const PLACE_NAMES = {
   house: ['housenumber', 'streetnumber', 'number', 'building'],
@@ -36,7 +38,7 @@ export const ADDRESS_COLUMNS = {
 
 /** "Business Name", "business_name" and "NAME *" are all `name`; "addr:street" is `street`. */
 export const headerKey = (header) =>
-  foldText(header)
+  foldText(header.slice(0, LONGEST_HEADER))
     .replace(/\(.*\)|\[.*\]/g, '')
     .replace(/^addr:/, '')
     .replace(/[^a-z0-9]/g, '')
@@ -59,7 +61,7 @@ export const withoutZeroDecimals = (text = '') => text.replace(/^(\d+)[.,]0+$/, 
 /** A cell as one clean line, without the ="…" that keeps a spreadsheet from changing it. */
 export function cleanCell(cell) {
   const text = cell
-    .replace(/[\u200b\u00ad\ufeff]|\0+$/g, '')
+    .replace(/[\0\u00ad\u200b\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')

@@ -20,6 +20,9 @@ const dialect = (delimiter) => ({
   max_record_size: LONGEST_ROW,
 });
 
+// The parser leaves the quotes on a cell that has spaces after them.
+const unquoted = (cell) => cell.replace(/^"(.*)" +$/, '$1');
+
 const isBlank = (cell) => cell.trim() === '';
 
 /** The row near the top, under any delimiter, that names the most fields. */
@@ -66,6 +69,14 @@ function checkHeader({ cells, fields }, { needs }) {
   }
 }
 
+/** Whether a cell of several lines starts with exactly the rest of its own row. */
+function swallowsRows(cell, cellsLeft, delimiter) {
+  const lineEnd = cell.search(LINE_BREAK);
+  return (
+    lineEnd >= 0 && cellsLeft > 1 && cell.slice(0, lineEnd).split(delimiter).length === cellsLeft
+  );
+}
+
 function toRow(cells, header) {
   // An unquoted delimiter inside a value moves every later value into the wrong column.
   const width = header.cells.length;
@@ -73,8 +84,12 @@ function toRow(cells, header) {
     const advice = `put values that contain ${quoted(header.delimiter)} in quotes`;
     return { cause: `it has ${cells.length} values and the header has ${width}; ${advice}` };
   }
+  if (cells.some((cell, index) => swallowsRows(cell, width - index, header.delimiter))) {
+    return { cause: 'a quote in it is not closed, and takes in the lines up to the next quote' };
+  }
   const fields = {};
-  for (const [field, index] of header.fields) fields[field] = cleanCell(cells[index] ?? '');
+  for (const [field, index] of header.fields)
+    fields[field] = cleanCell(unquoted(cells[index] ?? ''));
   return { fields };
 }
 

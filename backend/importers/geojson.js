@@ -91,7 +91,12 @@ function fieldsOf({ id, properties, geometry }, columns) {
   const found = findFields(Object.keys(tags).map(headerKey), columns);
   const fields = Object.fromEntries(found.map(([field, index]) => [field, textOf(values[index])]));
   const [lng, lat] = middleOf(geometry).map(textOf);
-  return { ...fields, id: textOf(id) || fields.id, ...(lng && { lng, lat }) };
+  // A feature's numeric id is often just its place in the file.
+  return {
+    ...fields,
+    id: (typeof id === 'string' && textOf(id)) || fields.id || textOf(id),
+    ...(lng && { lng, lat }),
+  };
 }
 
 export async function* readGeoJson(text, columns) {

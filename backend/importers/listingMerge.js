@@ -47,7 +47,7 @@ class KnownListings {
 }
 
 /** A file fills in what a listing lacks, and keeps current the hours that the same source gave. */
-function changesFor(listing, row) {
+function changesFor(listing, row, { isDouble }) {
   const changes = {};
   for (const column of ['placeId', 'credit', 'address', 'cuisine', 'importKey']) {
     if (!listing[column] && row[column]) changes[column] = row[column];
@@ -57,7 +57,8 @@ function changesFor(listing, row) {
   const isSameSource = row.placeId
     ? row.placeId === listing.placeId
     : !listing.placeId && row.importKey === listing.importKey;
-  const mayWriteHours = !listing.hoursByOwner && (listing.hours === NO_HOURS || isSameSource);
+  const mayWriteHours =
+    !listing.hoursByOwner && (listing.hours === NO_HOURS || (isSameSource && !isDouble));
   if (mayWriteHours && row.hours !== NO_HOURS && row.hours !== listing.hours) {
     Object.assign(changes, hoursColumns(JSON.parse(row.hours)));
   }
@@ -71,15 +72,18 @@ export async function mergeListings(trx, listings, instant) {
   for (const listing of await possibleMatches(trx, rows, SAME_SPOT_KM)) known.add(listing);
 
   const added = new Set();
+  const seen = new Set();
   let updated = 0;
   for (const row of rows) {
     const match = known.matchOf(row);
+    const isDouble = seen.has(match);
+    seen.add(match ?? row);
     if (!match) {
       added.add(row);
       known.add(row);
       continue;
     }
-    const changes = changesFor(match, row);
+    const changes = changesFor(match, row, { isDouble });
     Object.assign(match, changes);
     if (added.has(match) || Object.keys(changes).length === 0) continue;
     await updateImported(trx, match.id, changes);

@@ -67,13 +67,15 @@ function swapLikelihood(position, town, townName, gazetteer) {
   return kmOut > FAR_FROM_ANY_TOWN_KM ? 'certainly' : 'possibly';
 }
 
+export const POSITION_COLUMNS = 'latitude and longitude';
+
 export class SwappedPosition extends RowProblem {
   constructor({ lat, lng }) {
     super(`latitude ${lat} and longitude ${lng} look swapped`);
   }
 }
 
-/** A row's `{ lat, lng }` with its nearest town's `country`, and whether it `mayBeSwapped`. */
+/** A row's `{ lat, lng }` with its nearest town's `country`, and the columns in `doubt`, if any. */
 export function readPosition(fields, gazetteer) {
   const text = positionText(fields);
   const lat = readDegrees(text.lat, 'latitude', 'ns');
@@ -87,5 +89,5 @@ export function readPosition(fields, gazetteer) {
   const town = gazetteer.nearestTown({ lat, lng });
   const swapped = swapLikelihood({ lat, lng }, town, fields.town, gazetteer);
   if (swapped === 'certainly') throw new SwappedPosition({ lat, lng });
-  return { lat, lng, country: town.country, mayBeSwapped: swapped === 'possibly' };
+  return { lat, lng, country: town.country, doubt: swapped && POSITION_COLUMNS };
 }

@@ -64,7 +64,7 @@ function read(fields, { gazetteer, credit }) {
   if (fields.amenity && !SERVES_DINERS.test(fields.amenity)) {
     throw new RowProblem(`it is not a restaurant, but ${quoted(fields.amenity)}`);
   }
-  const { lat, lng, country, mayBeSwapped } = readPosition(fields, gazetteer);
+  const { lat, lng, country, doubt } = readPosition(fields, gazetteer);
 
   const street =
     fields.address || (fields.street ? joined([fields.house, fields.street], ' ') : '');
@@ -89,7 +89,7 @@ function read(fields, { gazetteer, credit }) {
     placeId,
     credit: credit ?? creditOf(placeId, fields.copyright),
     point,
-    doubt: (mayBeSwapped && 'latitude and longitude') || (nameIsAddress && 'name and address'),
+    doubt: doubt || (nameIsAddress && 'name and address'),
   };
 }
 

@@ -3,7 +3,7 @@ import { optionalText } from '@fee-guide/rules';
 import { isPostgres } from '../database/connection.js';
 import { insertCredit } from '../database/credits.js';
 import { inImportTransaction, tuneForImport } from '../database/imports.js';
-import { SwappedPosition } from './positions.js';
+import { POSITION_COLUMNS, SwappedPosition } from './positions.js';
 import { RowProblem } from './problems.js';
 import { readRows } from './source.js';
 import { openStaging } from './staging.js';
@@ -19,39 +19,46 @@ const FEWEST_DOUBTS = 3;
 
 const ignore = () => {};
 
+/** `doubts` counts, for each pair of columns, the rows in which the two look swapped. */
+function refuseSwappedColumns(doubts, { kept, swapped }) {
+  const placed = kept + swapped;
+  for (const [pair, rows] of doubts) {
+    if (rows > placed / 2 && (rows >= FEWEST_DOUBTS || kept === 0)) {
+      throw new Error(
+        `The ${pair} look swapped in ${rows} of ${placed} rows. Nothing was imported.`,
+      );
+    }
+  }
+}
+
 /** Reads the whole file into `staging`. Throws if most of it points to one mix-up of columns. */
 async function stageRows({ gazetteer }, importer, staging, options) {
   const { file, encoding, credit, onProgress } = options;
   const counts = { kept: 0, skipped: 0, swapped: 0, uncredited: false };
   const doubts = new Map();
+  const countDoubt = (pair) => doubts.set(pair, (doubts.get(pair) ?? 0) + 1);
 
   for await (const { line, fields, cause } of readRows(file, importer.columns, encoding)) {
     try {
       if (cause) throw new RowProblem(cause);
       const { doubt, ...row } = importer.read(fields, { gazetteer, credit });
       staging.keep(importer.sortKey(row), row);
-      if (doubt) doubts.set(doubt, (doubts.get(doubt) ?? 0) + 1);
+      if (doubt) countDoubt(doubt);
       counts.kept += 1;
       counts.uncredited ||= !row.credit;
     } catch (problem) {
       if (!(problem instanceof RowProblem)) throw problem;
       staging.skip(line, problem.cause);
       counts.skipped += 1;
-      if (problem instanceof SwappedPosition) counts.swapped += 1;
+      if (problem instanceof SwappedPosition) {
+        counts.swapped += 1;
+        countDoubt(POSITION_COLUMNS);
+      }
     }
     onProgress({ step: 'Reading', rows: counts.kept + counts.skipped });
   }
 
-  const positions = 'latitude and longitude';
-  doubts.set(positions, (doubts.get(positions) ?? 0) + counts.swapped);
-  const placed = counts.kept + counts.swapped;
-  for (const [pair, rows] of doubts) {
-    if (rows > placed / 2 && (rows >= FEWEST_DOUBTS || counts.kept === 0)) {
-      throw new Error(
-        `The ${pair} look swapped in ${rows} of ${placed} rows. Nothing was imported.`,
-      );
-    }
-  }
+  refuseSwappedColumns(doubts, counts);
   return counts;
 }
 

@@ -4,7 +4,9 @@ import toUtf8 from 'to-utf-8';
 import { readCsv } from './csv.js';
 import { readGeoJson } from './geojson.js';
 
-const DETECTION_BYTES = 4 * 1024 * 1024;
+// The first accented letter may come late, so the decoder sees this much before it decides.
+const DETECTION_BYTES = 16 * 1024 * 1024;
+const PIECE_BYTES = 64 * 1024;
 
 const OPEN_ERRORS = { ENOENT: 'there is no such file', EACCES: 'permission is denied' };
 
@@ -13,6 +15,14 @@ const NOT_IMPORTABLE = [
   [/^\s*<[?a-z!]/i, 'XML or HTML. Export it as GeoJSON or CSV'],
   [/^.*\0/, 'not text. Unpack it or save it as CSV'],
 ];
+
+/** The decoder hands on all that it saw at once, which a parser would turn into rows at once. */
+async function* inPieces(chunks) {
+  for await (const chunk of chunks) {
+    for (let at = 0; at < chunk.length; at += PIECE_BYTES)
+      yield chunk.subarray(at, at + PIECE_BYTES);
+  }
+}
 
 async function* textOf(file, encoding) {
   const handle = await open(file).catch((error) => {
@@ -23,8 +33,8 @@ async function* textOf(file, encoding) {
     const decoder = toUtf8({ encoding, newline: false, detectSize: DETECTION_BYTES });
     const text = new PassThrough({ encoding: 'utf8' });
     // A failure reaches the loop through `text`.
-    pipeline(handle.createReadStream(), decoder, text, () => {});
-    for await (const chunk of text) yield chunk;
+    pipeline(handle.createReadStream(), decoder, new PassThrough(), inPieces, text, () => {});
+    yield* text;
   } finally {
     await handle.close();
   }

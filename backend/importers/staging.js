@@ -9,6 +9,7 @@ export function openStaging() {
   const db = new Database('');
   db.exec(`
     pragma cache_size = -8000;
+    pragma journal_mode = off;
     create table rows (sortKey text, json text);
     create table skips (line integer, cause text);
     begin`);

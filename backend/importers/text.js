@@ -1,8 +1,9 @@
 import { optionalText } from '@fee-guide/rules';
 import { quoted, RowProblem } from './problems.js';
 
-// What a wrong encoding leaves behind: "Caf�", or "CafÃ©" and "Joeâ€™s".
-const GARBLED = /[\ufffd\x80-\x9f]|Ã[\xa1-\xbf€‰‡‘–˜œŸ]|â€/;
+// What a wrong encoding leaves behind: "Caf�", "CafÃ©" or "Joeâ€™s", but not "JOSÉ’S".
+const TAIL = '[¡-¿€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
+const GARBLED = new RegExp(`[\\ufffd\\x80-\\x9f]|[ÂÃÄÅÎÐØ](?![’”])${TAIL}|[à-ð]${TAIL}{2}`);
 
 const CAUSES = {
   too_long: (limit) => `is longer than ${limit} characters`,
@@ -13,6 +14,7 @@ const CAUSES = {
 export function textField(label, limit) {
   const schema = optionalText(limit);
   return (text = '') => {
+    if (text === '') return text;
     const code = schema.safeParse(text).error?.issues[0].message;
     if (code) throw new RowProblem(`the ${label} ${quoted(text)} ${CAUSES[code](limit)}`);
     if (GARBLED.test(text)) {

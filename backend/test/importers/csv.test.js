@@ -70,6 +70,29 @@ describe('a CSV gives the same listings with', () => {
   }
 });
 
+test('padded cells, empty cells between tabs and quotes inside a name are read', async (t) => {
+  const api = await importingApi(t);
+  await api.importRestaurants(lines('id\tcuisine\tname\tlat\tlng', '\t\t"Big" Joe\t42.35\t-71.13'));
+  await api.importRestaurants(lines('name , lat , lng', ' "JOSÉ’S, Too" , "42.36" , -71.13 '));
+  assert.deepEqual(
+    (await api.listings()).map(({ name }) => name),
+    ['"Big" Joe', 'JOSÉ’S, Too'],
+  );
+});
+
+test('an accent after thousands of plain rows is read in either encoding', async (t) => {
+  const api = await importingApi(t);
+  const text = lines(
+    'name,lat,lng',
+    ...Array(3000).fill(`${'Plain '.repeat(15)},42.35,-71.13`),
+    'Café,42.36,-71.13',
+  );
+  await api.importRestaurants(Buffer.from(text, 'latin1'));
+  await api.importRestaurants(Buffer.from(text, 'utf8'));
+  const [first, ...others] = await api.listings();
+  assert.deepEqual([first.name, others.length], ['Café', 1]);
+});
+
 test('--encoding names an encoding that cannot be told from the bytes', async (t) => {
   const api = await importingApi(t);
   const file = Buffer.from(lines('name,lat,lng', '\xa3\xf3d\x9f,51.76,19.46'), 'latin1');
@@ -94,6 +117,8 @@ test('each row that cannot be used is skipped, with its line and cause', async (
     [`${'A'.repeat(121)},42.1,-71.1`, /longer than 120/],
     ['\x1b[31mA,42.1,-71.1', /^the name " \[31mA" has control characters$/],
     ['CafÃ©,42.1,-71.1', /garbled/],
+    ['Å‚Ã³dÅº,42.1,-71.1', /garbled/],
+    ['"A,42.1,-71.1\n"B",42.2,-71.1', /quote in it is not closed/],
   ];
   const good = ['"Two\r\nLines",42.35,-71.13', '', 'Other,42.36,-71.13'];
   const file = lines('\ufeffTitle', 'name,lat,lng', ...good, ...cases.map(([row]) => row));

@@ -122,6 +122,14 @@ describeOnEachEngine('importing listings', (engine) => {
     );
   });
 
+  test('of two rows for one listing, the first gives the hours on every run', async (t) => {
+    const api = await importingApi(t, engine);
+    const rows = file(row(1, 'A', 0, 'Mo 11:00-22:00'), row(1, 'A', 0, 'Mo 12:00-22:00'));
+    await api.importRestaurants(rows);
+    assert.equal((await api.importRestaurants(rows)).unchanged, 2);
+    assert.equal(mondayOpens((await api.listings())[0]), '11:00');
+  });
+
   test('a credit can be added by running again', async (t) => {
     const api = await importingApi(t, engine);
     await api.importRestaurants(file(row(1, 'A')));
