@@ -45,6 +45,9 @@ const UNIT = new RegExp(
   'giu',
 );
 
+const BARE_UNIT = /^(?:[a-z]{0,2} ?\d{1,4} ?[a-z]?|[a-z]|basement|rear)$/;
+const TOWN_STREET_TYPES = new Set(['ave', 'blvd', 'ct', 'dr', 'ln', 'pl', 'plz', 'st', 'way']);
+
 const isHouseNumber = (word) => HOUSE_NUMBER.test(word);
 const isLoneNumber = (words) => words.length === 1 && isHouseNumber(words[0]);
 
@@ -90,6 +93,14 @@ function standardAddress(houseWords, streetWords) {
 /** `{ house, streetKey, streetType }` from a house number and a street that are already apart. */
 export const streetAddressOf = (house, street) => standardAddress(wordsOf(house), wordsOf(street));
 
+/** Drops the 4B of "Main St 4B". "County Road 12" and "West Avenue J" are names. */
+function withoutBareUnit(street) {
+  const end = 1 + street.findLastIndex((word) => TOWN_STREET_TYPES.has(STREET_TYPES.get(word)));
+  const isNamed = street.slice(0, Math.max(0, end - 1)).some((word) => !DIRECTIONS.has(word));
+  const rest = street.slice(end).join(' ');
+  return isNamed && BARE_UNIT.test(rest) && !DIRECTIONS.has(rest) ? street.slice(0, end) : street;
+}
+
 /**
  * Reads words as a street address, with the house number first, last or missing (''). Null when
  * they are not one. `complete` says that the last word shows where the street's name ends.
@@ -102,7 +113,7 @@ export function readStreetAddress(words) {
   if (words.length < 2) return null;
   if (isHouseNumber(words[0])) {
     const streetAt = FRACTION.test(words[1]) && words.length > 2 ? 2 : 1;
-    const street = words.slice(streetAt);
+    const street = withoutBareUnit(words.slice(streetAt));
     return read(words.slice(0, streetAt), street, street.at(-1) === 'broadway');
   }
   if (isHouseNumber(words.at(-1))) return read(words.slice(-1), words.slice(0, -1), true);
@@ -116,12 +127,15 @@ const hasHouseNumber = (words) => words.length > 1 && [words[0], words.at(-1)].s
 
 const streetWordsOf = (text) => addressParts(text).find(hasHouseNumber) ?? [];
 
+const mayContinueStreet = (word) =>
+  isStreetType(word) || DIRECTIONS.has(word) || BARE_UNIT.test(word);
+
 /** The addresses that words may start with: without a comma, the town follows the street. */
 const leadingAddresses = (words) =>
   words.flatMap((_, last) => {
     const address = readStreetAddress(words.slice(0, last + 1));
     const next = words[last + 1];
-    const mayEndHere = !next || (address?.complete && !isStreetType(next));
+    const mayEndHere = !next || (address?.complete && !mayContinueStreet(next));
     return address?.house && mayEndHere ? [address] : [];
   });
 

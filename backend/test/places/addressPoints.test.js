@@ -39,6 +39,7 @@ describeOnEachEngine('imported addresses', (engine) => {
       '20 w. 26th st. apt 4b nyc',
       '20 W 26th, Manhattan, NY',
       '20 W 26th St 10010',
+      '20 W 26th St 4B, New York',
       '20 W 26th St',
     ]) {
       assert.deepEqual(await api.places(typed), [building], typed);
