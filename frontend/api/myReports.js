@@ -104,6 +104,17 @@ export function storeMyReport(userId, { report, restaurant: { id, name, currency
   replaceMyReport(userId, report.id, [{ ...report, restaurant: { id, name, currency }, standing }]);
 }
 
+/** Adds a report that a refusal named to the list, unless that has a later revision. Gives the later. */
+export async function learnOfMyReport(userId, report, restaurant) {
+  const fetched = queryClient.getQueryData(listKey(userId))?.pages.flatMap((page) => page.items);
+  const reports = fetched ?? (await savedRecord(userId).read())?.reports;
+  const known = reports?.find(({ id }) => id === report.id);
+  if (known && known.revision >= report.revision) return known;
+
+  storeMyReport(userId, { report, restaurant, effects: [] });
+  return report;
+}
+
 export const reloadMyReports = (userId) =>
   queryClient.invalidateQueries({ queryKey: listKey(userId) });
 

@@ -1,6 +1,7 @@
-import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { client } from '../api/client';
+import { dropSavedReports } from '../api/myReports';
 import { createReportQueue, EMPTY_SNAPSHOT } from '../queue/reportQueue';
 import { device, onChangeElsewhere } from '../storage';
 import { useAccount } from './AccountProvider';
@@ -56,6 +57,13 @@ export default function ReportQueueProvider({ children }) {
     queue.resume();
     return queue.pause;
   }, [queue, online]);
+
+  // Only what the server lacks outlasts a sign-in: the queue and the drafts.
+  const lastUserId = useRef(userId);
+  useEffect(() => {
+    if (lastUserId.current && lastUserId.current !== userId) dropSavedReports(lastUserId.current);
+    lastUserId.current = userId;
+  }, [userId]);
 
   return <ReportQueueContext value={queue}>{children}</ReportQueueContext>;
 }

@@ -30,7 +30,7 @@ export function createReportQueue({ userId, device, request, clock }) {
   const waiters = new Map();
   let snapshot = EMPTY_SNAPSHOT;
 
-  async function refresh() {
+  async function list() {
     const { items, unreadable } = await stored.list();
     items.sort((a, b) => a.queuedAt - b.queuedAt);
     snapshot = { loaded: true, entries: items.map((entry) => withState(entry, items)), unreadable };
@@ -38,14 +38,16 @@ export function createReportQueue({ userId, device, request, clock }) {
     return items;
   }
 
+  // A read that fails leaves the last snapshot standing, and the sender tries again.
+  const refresh = () => list().catch(() => {});
+
   async function update(id, change) {
     await stored.update(id, change);
-    // The change is safe on the device whether or not it can be read back just now.
-    await refresh().catch(() => {});
+    await refresh();
   }
 
   const sender = createSender({
-    entries: { list: refresh, update },
+    entries: { list, update },
     request,
     clock,
     exclusively: (task) => device.lock(`${name} sender`, task),

@@ -13,8 +13,8 @@ import { problemText } from './refusalWords';
 
 const OTHER_PRESET = { tipLowPct: 'tipHighPct', tipHighPct: 'tipLowPct' };
 
-/** One fee of the form. `link` and `children` belong to a charge that is on the bill. */
-export default function FeeRow({ field, currency, link, children, ref }) {
+/** One fee of the form. `detailsLink` and `children` belong to a charge that is on the bill. */
+export default function FeeRow({ field, currency, detailsLink, children, ref }) {
   const { t } = useTranslation('report');
   const form = useFormContext();
   const { field: control, fieldState } = useController({ name: field });
@@ -27,6 +27,9 @@ export default function FeeRow({ field, currency, link, children, ref }) {
   const isTyping = row.on && row.typed;
   const isCharged = row.on && !isChosen(row, 0);
   const offersReceipt = isService || (fee.type === 'card_surcharge' && isTyping);
+  // One line of links, so that tapping a chip moves nothing under the thumb.
+  const offersAnotherPart =
+    isService && isCharged && (isTyping || !detailsLink) && row.parts.length < MAX_PARTS;
 
   function change(next) {
     control.onChange(next);
@@ -74,10 +77,14 @@ export default function FeeRow({ field, currency, link, children, ref }) {
       {offersReceipt && (
         <View className="-mb-2 flex-row flex-wrap gap-x-4">
           {!(isTyping && row.subtotal !== null) && (
-            <TextLink label={t('fromReceipt')} onPress={() => startTyping({ subtotal: '' })} />
+            <TextLink
+              className="max-w-full"
+              label={t('fromReceipt')}
+              onPress={() => startTyping({ subtotal: '' })}
+            />
           )}
-          {isCharged && link}
-          {isService && isCharged && row.parts.length < MAX_PARTS && (
+          {isCharged && detailsLink}
+          {offersAnotherPart && (
             <TextLink
               label={t('addCharge')}
               onPress={() => startTyping({ parts: [...row.parts, ''], subtotal: row.subtotal })}

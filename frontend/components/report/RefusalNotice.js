@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { storeMyReport } from '../../api/myReports';
+import { learnOfMyReport } from '../../api/myReports';
 import { showToast } from '../../utils/feedback';
 import Notice from '../kit/Notice';
 import PillButton from '../kit/PillButton';
@@ -19,21 +19,22 @@ export default function RefusalNotice({ refusal, queue, draft, reportId, restaur
   const rival = refusal.code === 'already_reported' && refusal.report;
 
   /** A new report gives way to the earlier one, which takes over the answers typed here. */
-  async function giveWay() {
-    const waiting = entryOf(queue, rival.id);
-    const earlier = formValuesOf(waiting ? reportOf(waiting) : rival);
-    await draft.handTo(rival.id, withAnswers(earlier, getValues()));
+  async function giveWayTo(earlier) {
+    await draft.handTo(earlier.id, withAnswers(formValuesOf(earlier), getValues()));
     if (entry) await queue.remove(reportOf(entry));
     await draft.drop();
   }
 
   async function editRival() {
+    const waiting = entryOf(queue, rival.id);
+    const earlier = waiting
+      ? reportOf(waiting)
+      : await learnOfMyReport(queue.userId, rival, restaurant);
     try {
-      if (!isStored) await giveWay();
+      if (!isStored) await giveWayTo(earlier);
     } catch {
       return showToast(t('activity:notStored'));
     }
-    if (rival.status) storeMyReport(queue.userId, { report: rival, restaurant, effects: [] });
     router.replace(reportHref({ id: rival.id, restaurant }));
   }
 

@@ -75,7 +75,7 @@ export default function ReportForm({ queue, start, signedOut, updatedAt, onStart
       <FormProvider {...form}>
         <View ref={contentRef} className={`gap-3 ${sending || held ? 'pointer-events-none' : ''}`}>
           {refusal && <RefusalNotice {...{ refusal, queue, draft, reportId, restaurant }} />}
-          {start.fromDraft && !refusal && (
+          {start.fromDraft && (
             <View className="-my-2 flex-row flex-wrap items-center gap-x-2">
               <AppText variant="small" tone="muted" className="max-w-full">
                 {t(report ? 'draft.restoredEdit' : 'draft.restored')}

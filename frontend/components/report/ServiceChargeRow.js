@@ -46,7 +46,9 @@ export default function ServiceChargeRow(props) {
   return (
     <FeeRow
       {...props}
-      link={!detailed && <TextLink label={t('details.open')} onPress={() => setDetailed(true)} />}
+      detailsLink={
+        !detailed && <TextLink label={t('details.open')} onPress={() => setDetailed(true)} />
+      }
     >
       {detailed && (
         <>

@@ -31,7 +31,8 @@ function waitingReportOfSameDay(queue, { id, restaurant, visitDate }) {
  */
 export async function enqueue(queue, report) {
   const rival = waitingReportOfSameDay(queue, report);
-  if (rival) return { refusal: { code: 'already_reported', report: rival } };
+  const code = 'already_reported';
+  if (rival) return { refusal: { code, fields: { visitDate: code }, report: rival } };
 
   try {
     const entry = entryOf(queue, report.id);

@@ -15,10 +15,7 @@ export function useDraft({ form, userId, subject, refusedId }) {
     };
   }, [form, userId, subject]);
 
-  useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => draft.keep(refusedId) }),
-    [form, draft, refusedId],
-  );
+  useEffect(() => form.watch(() => draft.keep(refusedId)).unsubscribe, [form, draft, refusedId]);
 
   return draft;
 }

@@ -31,18 +31,25 @@ export function useReportForm({ queue, start, onRefused, onQueued }) {
   const [question, setQuestion] = useState(null);
   const [sending, setSending] = useState(false);
   const askedSlips = useRef(saved ? slipsIn(saved) : []);
-  const busy = useRef(false);
+  // Only a refusal reopens the form, so a second tap as it slides away sends nothing.
+  const submitted = useRef(false);
   const draft = useDraft({ form, userId: queue.userId, subject, refusedId });
 
   // One field's error may depend on another, as the two presets' do.
   const { isSubmitted } = form.formState;
   useEffect(() => {
     if (!isSubmitted) return;
-    const watching = form.watch(() => form.trigger());
-    return watching.unsubscribe;
+    return form.watch(() => form.trigger()).unsubscribe;
   }, [form, isSubmitted]);
 
+  const isAboutTheDay = Boolean(refusal?.fields?.visitDate);
+  useEffect(() => {
+    if (!isAboutTheDay) return;
+    return form.watch((_, { name }) => name === 'visitDate' && setRefusal(null)).unsubscribe;
+  }, [form, isAboutTheDay]);
+
   function refuse(reason) {
+    submitted.current = false;
     hapticRefusal();
     const fields = Object.entries(reason.fields ?? {}).filter(
       ([name]) => reason.code === 'invalid_input' && form.getValues(name) !== undefined,
@@ -74,13 +81,12 @@ export function useReportForm({ queue, start, onRefused, onQueued }) {
   }
 
   async function send(fields) {
-    if (busy.current) return;
-    busy.current = true;
+    if (submitted.current) return;
+    submitted.current = true;
     setQuestion(null);
     setRefusal(null);
     setSending(true);
     await deliver(fields);
-    busy.current = false;
     setSending(false);
   }
 
