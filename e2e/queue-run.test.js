@@ -93,7 +93,7 @@ function createDiner({ user, api, restaurants, draw, tally }) {
 
     report(queue) {
       const restaurant = draw.pick(restaurants);
-      const visitDate = draw.chance(0.03) ? api.clock.daysAgo(TOO_LONG_AGO) : unusedDay(restaurant);
+      const visitDate = draw.chance(0.08) ? api.clock.daysAgo(TOO_LONG_AGO) : unusedDay(restaurant);
       const visit = freedVisits.pop() ?? { restaurant, visitDate };
       const report = { ...visit, ...amounts(), id: draw.uuid() };
       return attempt('reported', queue.add(report), () => meant.set(report.id, report));
@@ -158,6 +158,15 @@ test(`after ${REPORTS} reports through a bad network, the server holds what the 
     switchedAccount: () => signIn(draw.pick(diners)),
     wentOffline: () => phone.tabs().forEach((queue) => queue.pause()),
     cameOnline: goOnline,
+    async discardedInFlight() {
+      const queue = anyTab();
+      await diner.report(queue);
+      queue.drain();
+      await settle();
+      const sending = phone.outgoing[0]?.data?.id;
+      await network.carry('arrivesLate');
+      await diner.discard(queue, diner.meant.get(sending));
+    },
     async killed() {
       phone.dieAfterWrites(draw.below(3));
       await network.carry();
