@@ -3,7 +3,6 @@ const { PALETTES } = require('./theme/palette');
 
 const { light, dark } = PALETTES;
 
-const API_URL = process.env.API_URL ?? '';
 const APP_ID = process.env.APP_ID || 'com.example.feeguide';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY ?? '';
@@ -93,7 +92,6 @@ module.exports = {
   ],
   // What the running app reads through expo-constants.
   extra: {
-    apiUrl: API_URL,
     sentryDsn: SENTRY_DSN,
     hasMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
   },

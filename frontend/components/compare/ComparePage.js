@@ -7,7 +7,7 @@ import Notice from '../kit/Notice';
 import Page from '../kit/Page';
 import PillButton from '../kit/PillButton';
 import QueryState from '../kit/QueryState';
-import CompareTable from './CompareTable';
+import { CompareTable } from './deferredTable';
 import TooFewSelected from './TooFewSelected';
 
 export default function ComparePage() {

@@ -7,6 +7,7 @@ import { unverifiedOf } from '../estimate/unverifiedOf';
 import {
   coverageText,
   dinersReportText,
+  dotted,
   feeAmount,
   feeDetails,
   feeName,
@@ -58,12 +59,7 @@ export function totalFacts({ fees, currency }, bill) {
   const leftOut = notIncluded.map(({ type }) => feeName(type).toLowerCase());
   const contradicted = lines
     .filter((line) => line.dinersReport !== null)
-    .map(({ kind }) =>
-      t('fees:qualified', {
-        fee: feeName(kind),
-        detail: dinersReportText(feeOf(fees, kind), currency),
-      }),
-    );
+    .map(({ kind }) => dotted(feeName(kind), dinersReportText(feeOf(fees, kind), currency)));
 
   return {
     value: formatMoney(total, currency),

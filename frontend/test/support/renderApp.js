@@ -7,6 +7,9 @@ import { writeSignIn } from '../../storage/signIn';
 
 export { createStandIn };
 
+// The router's test library swaps in a mock that animates nothing; the real one runs under Jest.
+jest.dontMock('react-native-reanimated');
+
 const ROUTES = path.join(__dirname, '../../app');
 
 /**
