@@ -8,6 +8,8 @@ export const TOWN_REACH_KM = 50;
 
 // By population, "Monaco" would be Munich, which Italians call that. "Roma" is still Rome.
 const ALIAS_DISCOUNT = 50;
+// The CA of "Richmond, CA" is likelier California than Canada.
+const REGION_BONUS = 20;
 const CITY_POPULATION = 100_000;
 
 const weightOf = (town) => town.population / (town.isAlias ? ALIAS_DISCOUNT : 1);
@@ -105,6 +107,9 @@ function placesOfPostcode(reading) {
   return believed ? [{ postcode: coded, unread: 0 }] : [];
 }
 
+const likelihoodOf = ({ town }, { areas }) =>
+  town ? weightOf(town) * (namesRegionOf(town, areas) ? REGION_BONUS : 1) : -1;
+
 /**
  * The places that typed text can mean, likeliest first, as `{ town, postcode, street }` with at
  * least one of the first two. Of all readings, those win that leave the fewest words unexplained.
@@ -116,10 +121,10 @@ export function locate(text, gazetteer) {
     return places.map((place) => ({
       ...place,
       street: reading.street,
+      weight: likelihoodOf(place, reading),
       unread: place.unread + leadLength,
     }));
   });
   const fewest = Math.min(...found.map((place) => place.unread));
-  const weight = ({ town }) => (town ? weightOf(town) : -1);
-  return found.filter((place) => place.unread === fewest).sort((a, b) => weight(b) - weight(a));
+  return found.filter((place) => place.unread === fewest).sort((a, b) => b.weight - a.weight);
 }

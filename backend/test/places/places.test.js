@@ -11,6 +11,8 @@ const FOUND = {
     ['  columbia   missouri usa ', 'Columbia, Missouri, United States'],
     ['Toronto, ON', 'Toronto, Ontario, Canada'],
     ['Paris, France', 'Paris, Île-de-France, France'],
+    ['Richmond, CA', 'Richmond, California, United States'],
+    ['Vancouver, CA', 'Vancouver, British Columbia, Canada'],
     ['Paris TX', 'Paris, Texas, United States'],
     ['München', 'Munich, Bavaria, Germany'],
     ['Muenchen, Deutschland', 'Munich, Bavaria, Germany'],
