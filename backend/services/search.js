@@ -11,19 +11,22 @@ const LARGEST_BATCH = 1000;
 /** One page of the listed restaurants around `search.lat` and `search.lng`. */
 export async function searchRestaurants({ db, now }, { cursor, limit, ...search }) {
   const instant = now();
-  if (search.sort === 'score' || filtersByScore(search)) {
-    // Any outdated restaurant of the area might belong on the page.
-    await refreshStale(db, await findStaleInArea(db, search, utcDate(instant)), instant);
-  }
-
-  const find = search.openAt ? findOpen : findNearby;
-  const rows = await find(db, search, { after: cursor, count: limit + 1 });
+  const rows = await findRows(db, search, { after: cursor, count: limit + 1 }, instant);
   const page = toPage(rows, limit, (row) => sortKeyOf(row, search.sort));
   const items = (await upToDate(db, page.items, instant)).map((row) => ({
     ...toSummary(row),
     distanceKm: Math.round(distanceKm(search, row) * 1000) / 1000,
   }));
   return { ...page, items };
+}
+
+/** The rows that belong on a page as of `instant`, in order. */
+export async function findRows(db, search, page, instant) {
+  if (search.sort === 'score' || filtersByScore(search)) {
+    // Any outdated restaurant of the area might belong on the page.
+    await refreshStale(db, await findStaleInArea(db, search, utcDate(instant)), instant);
+  }
+  return search.openAt ? findOpen(db, search, page) : findNearby(db, search, page);
 }
 
 /** The indexes know opening times to the hour, and the rules settle the minute. */

@@ -14,20 +14,12 @@ import {
 import { addWriters, failuresIn, keepWriting } from './support/writers.js';
 import { addDiners, addRestaurantsAround, searchPath } from './search/world.js';
 import { PASSWORD, PHILADELPHIA, suiteApi } from './support/api.js';
+import { readContents } from './support/contents.js';
 import { skipWithoutPostgres } from './support/engines.js';
 import { seededDraws } from './support/random.js';
 import { runCli } from './support/serverProcess.js';
 
 const copy = (source, target) => runCli(['copy-to-postgres', target.DATABASE_URL], source);
-
-async function contentsOf(db) {
-  const contents = {};
-  for (const { name } of await db.introspection.getTables()) {
-    const rows = await db.selectFrom(name).selectAll().execute();
-    contents[name] = rows.map((row) => JSON.stringify(row)).sort();
-  }
-  return contents;
-}
 
 describe('copy-to-postgres', { skip: skipWithoutPostgres }, () => {
   const api = suiteApi('sqlite', { start: daysAgo(0) });
@@ -56,7 +48,7 @@ describe('copy-to-postgres', { skip: skipWithoutPostgres }, () => {
 
     assert.deepEqual([code, stderr], [0, '']);
     assert.match(stdout, /^restaurants: 41 rows$/m);
-    assert.deepEqual(await withConnection(target, contentsOf), await contentsOf(api.db));
+    assert.deepEqual(await withConnection(target, readContents), await readContents(api.db));
 
     const server = await serverFor(t, target);
     assert.equal((await call(server, diner, 'GET', '/me')).body.id, diner.id);
@@ -78,13 +70,13 @@ describe('copy-to-postgres', { skip: skipWithoutPostgres }, () => {
     const earlier = await withConnection(target, async (db) => {
       await migrate(db);
       await populate(db, { diners: 0, restaurants: 1 });
-      return contentsOf(db);
+      return readContents(db);
     });
 
     const { code, stderr } = await copy(api.env, target);
     assert.equal(code, 1);
     assert.match(stderr, /^error: .*not empty: restaurants has rows.*\n$/);
-    assert.deepEqual(await withConnection(target, contentsOf), earlier);
+    assert.deepEqual(await withConnection(target, readContents), earlier);
   });
 
   test('keeps nothing when the copy reads back differently', async (t) => {
@@ -97,13 +89,13 @@ describe('copy-to-postgres', { skip: skipWithoutPostgres }, () => {
       await sql`create trigger spoil before insert on reports for each row execute function spoil()`.execute(
         db,
       );
-      return contentsOf(db);
+      return readContents(db);
     });
 
     const { code, stderr } = await copy(api.env, target);
     assert.equal(code, 1);
     assert.match(stderr, /The copy of reports differs/);
-    assert.deepEqual(await withConnection(target, contentsOf), empty);
+    assert.deepEqual(await withConnection(target, readContents), empty);
   });
 
   test('under load copies one instant, and says that later writes are missing', async (t) => {
