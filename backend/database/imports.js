@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { inTransaction, isPostgres } from './connection.js';
 import { newListingRow } from './restaurants.js';
 import { slicesOf } from './slices.js';
-import { bandOf, bandsIn, boxesAround, cellOf } from './search/grid.js';
+import { bandsIn, boxesAround, cellOf } from './search/grid.js';
 
 const IMPORT_LOCK = 461_053_902;
 
@@ -21,16 +21,11 @@ const MATCH_COLUMNS = [
   'hoursByOwner',
 ];
 
-/** Suits SQLite's connection to large statements, and to pages that one batch after another changes. */
+/** Lets SQLite keep in memory the pages that one batch after another changes. */
 export async function tuneForImport(db) {
   if (isPostgres(db)) return;
-  for (const setting of [
-    'temp_store = memory',
-    'cache_size = -32000',
-    'wal_autocheckpoint = 16000',
-  ]) {
-    await sql`pragma ${sql.raw(setting)}`.execute(db);
-  }
+  await sql`pragma temp_store = memory`.execute(db);
+  await sql`pragma cache_size = -32000`.execute(db);
 }
 
 /** A write transaction that waits for any other import's, so that two never add one listing. */
@@ -40,14 +35,13 @@ export const inImportTransaction = (db, work) =>
     return work(trx);
   });
 
-/** A row's name and position. It sorts as the search indexes do, neighbours together. */
-export const importKeyOf = ({ name, lat, lng }) =>
-  `${cellOf({ lat, lng })} ${bandOf(lat)} ${lng} ${lat} ${foldText(name).slice(0, 250)}`.toWellFormed();
+/** Sorts as the search indexes by name and by score do. */
+export const nameInCell = (listing) => `${cellOf(listing)} ${foldText(listing.name)}`;
 
-export const importedListingRow = (listing, instant) => ({
-  ...newListingRow(listing, instant),
-  importKey: importKeyOf(listing),
-});
+export function importedListingRow(listing, instant) {
+  const row = newListingRow(listing, instant);
+  return { ...row, importKey: [row.cell, row.nameKey, row.lat, row.lng].join(' ') };
+}
 
 const stripsAround = (row, km) =>
   boxesAround(row, km).flatMap((box) =>

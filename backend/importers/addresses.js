@@ -1,4 +1,3 @@
-import { addressPointRow, insertAddressPoints } from '../database/addressPoints.js';
 import { streetAddressOf } from '../gazetteer/addresses.js';
 import { ADDRESS_COLUMNS, withoutZeroDecimals } from './columns.js';
 import { readPosition } from './positions.js';
@@ -25,6 +24,7 @@ export function postcodeOf(fields, country) {
 export const addressImporter = {
   subject: 'Street addresses',
   columns: ADDRESS_COLUMNS,
+  counted: 'point',
 
   read(fields, { gazetteer, credit }) {
     const house = readHouse(withoutZeroDecimals(fields.house));
@@ -39,28 +39,14 @@ export const addressImporter = {
     }
 
     const { lat, lng, country, doubt } = readPosition(fields, gazetteer);
-    const point = addressPointRow({
+    const point = {
       address,
       streetLine: `${house} ${street}`,
       town: readTown(fields.town),
       postcode: postcodeOf(fields, country),
       lat,
       lng,
-    });
-    return {
-      point,
-      credit: credit ?? OPENADDRESSES_CREDIT,
-      doubt,
     };
-  },
-
-  sortKey: ({ point }) => `${point.streetKey} ${point.house}`,
-
-  async write(trx, rows) {
-    const added = await insertAddressPoints(
-      trx,
-      rows.map(({ point }) => point),
-    );
-    return { added, unchanged: rows.length - added };
+    return { point, credit: credit ?? OPENADDRESSES_CREDIT, doubt };
   },
 };

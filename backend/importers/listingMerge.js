@@ -1,11 +1,5 @@
 import { distanceKm } from '@fee-guide/rules';
-import { insertAddressPoints } from '../database/addressPoints.js';
-import {
-  importedListingRow,
-  insertListings,
-  possibleMatches,
-  updateImported,
-} from '../database/imports.js';
+import { insertListings, possibleMatches, updateImported } from '../database/imports.js';
 import { hoursColumns } from '../database/restaurants.js';
 
 const SAME_SPOT_KM = 0.05;
@@ -66,8 +60,7 @@ function changesFor(listing, row, { isDouble }) {
 }
 
 /** Adds the listings that are new and completes those that are known. Gives the counts. */
-export async function mergeListings(trx, listings, instant) {
-  const rows = listings.map((listing) => importedListingRow(listing, instant));
+export async function mergeListings(trx, rows) {
   const known = new KnownListings();
   for (const listing of await possibleMatches(trx, rows, SAME_SPOT_KM)) known.add(listing);
 
@@ -91,6 +84,5 @@ export async function mergeListings(trx, listings, instant) {
   }
 
   await insertListings(trx, [...added]);
-  await insertAddressPoints(trx, listings.map(({ point }) => point).filter(Boolean));
   return { added: added.size, updated, unchanged: rows.length - added.size - updated };
 }

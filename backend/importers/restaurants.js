@@ -1,12 +1,9 @@
 import { LIMITS } from '@fee-guide/rules';
-import { addressPointRow } from '../database/addressPoints.js';
-import { importKeyOf } from '../database/imports.js';
 import { findStreetAddress, withoutUnit } from '../gazetteer/addresses.js';
 import { placeKey } from '../gazetteer/words.js';
 import { postcodeOf } from './addresses.js';
 import { RESTAURANT_COLUMNS, withoutZeroDecimals } from './columns.js';
-import { readHours } from './hours.js';
-import { isOpenStreetMapId, mergeListings } from './listingMerge.js';
+import { isOpenStreetMapId } from './listingMerge.js';
 import { readPosition } from './positions.js';
 import { quoted, RowProblem } from './problems.js';
 import { textField } from './text.js';
@@ -47,7 +44,7 @@ function addressPointOf(street, place) {
   if (!address) return null;
   const partWithHouse = street.includes(',') && street.split(',').find(findStreetAddress);
   const streetLine = withoutUnit(partWithHouse || street);
-  return addressPointRow({ ...place, address, streetLine });
+  return { ...place, address, streetLine };
 }
 
 function creditOf(placeId, copyright) {
@@ -74,7 +71,7 @@ function read(fields, { gazetteer, credit }) {
   const nameIsAddress = street && !point && findStreetAddress(name)?.streetType;
   const placeId = readId(withoutZeroDecimals(fields.id)) || null;
 
-  return {
+  const listing = {
     name,
     cuisine: cuisineOf(fields),
     address,
@@ -85,10 +82,14 @@ function read(fields, { gazetteer, credit }) {
       lng,
       country: statedCountry(fields, gazetteer) || country,
     }),
-    hours: readHours(fields.hours),
+    hoursText: fields.hours,
     placeId,
     credit: credit ?? creditOf(placeId, fields.copyright),
+  };
+  return {
+    listing,
     point,
+    credit: listing.credit,
     doubt: doubt || (nameIsAddress && 'name and address'),
   };
 }
@@ -96,7 +97,6 @@ function read(fields, { gazetteer, credit }) {
 export const restaurantImporter = {
   subject: 'Restaurant listings',
   columns: RESTAURANT_COLUMNS,
+  counted: 'listing',
   read,
-  sortKey: importKeyOf,
-  write: mergeListings,
 };

@@ -1,5 +1,8 @@
 import Database from 'better-sqlite3';
 
+const inFileOrder = (batch) =>
+  batch.sort((a, b) => a.rowid - b.rowid).map(({ json }) => JSON.parse(json));
+
 /**
  * Holds a file's rows on disk between reading and writing, and gives them back sorted. So a faulty
  * file changes nothing, memory stays flat, and neighbours go into the database's indexes together.
@@ -10,24 +13,26 @@ export function openStaging() {
   db.exec(`
     pragma cache_size = -8000;
     pragma journal_mode = off;
-    create table rows (sortKey text, json text);
+    create table records (kind text, sortKey text, json text);
     create table skips (line integer, cause text);
     begin`);
-  const insertRow = db.prepare('insert into rows values (?, ?)');
+  const insertRecord = db.prepare('insert into records values (?, ?, ?)');
   const insertSkip = db.prepare('insert into skips values (?, ?)');
 
   return {
-    keep: (sortKey, row) => insertRow.run(sortKey, JSON.stringify(row)),
+    keep: (kind, sortKey, record) => insertRecord.run(kind, sortKey, JSON.stringify(record)),
+    count: (kind) => db.prepare('select count(*) from records where kind = ?').pluck().get(kind),
     skip: (line, cause) => insertSkip.run(line, cause),
     skips: () => db.prepare('select line, cause from skips').iterate(),
 
-    /** Batches of neighbouring rows. Within one, the rows keep the file's order. */
-    *batches(size) {
-      const inFileOrder = (rows) =>
-        rows.sort((a, b) => a.rowid - b.rowid).map(({ json }) => JSON.parse(json));
+    /** Batches of neighbouring records. Within one, they keep the file's order. */
+    *batches(kind, size) {
+      const sorted = db.prepare(
+        'select rowid, json from records where kind = ? order by sortKey, rowid',
+      );
       let batch = [];
-      for (const row of db.prepare('select rowid, json from rows order by sortKey').iterate()) {
-        if (batch.push(row) < size) continue;
+      for (const record of sorted.iterate(kind)) {
+        if (batch.push(record) < size) continue;
         yield inFileOrder(batch);
         batch = [];
       }

@@ -18,7 +18,7 @@ test('the command shows progress, then each skip, then the counts', async (t) =>
     api.env,
   );
   assert.equal(code, 0);
-  assert.match(stderr, /Writing: row 2 of 2/);
+  assert.match(stderr, /Writing listings: row 2 of 2/);
   assert.equal(
     stdout,
     lines('Skipped line 4: it has no coordinates', '1 added, 0 updated, 1 unchanged, 1 skipped.'),
