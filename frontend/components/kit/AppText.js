@@ -1,4 +1,5 @@
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
+import { TYPE_SCALE } from '../../theme/typeScale';
 
 const VARIANTS = {
   title: { size: 'text-2xl', strong: true },
@@ -20,6 +21,15 @@ const TONES = {
   'on-bar-active': 'text-on-bar-active',
 };
 
+/** Phones know `maxFontSizeMultiplier`; a browser is given the same limit in CSS. */
+function limitedGrowth(sizeClass, multiplier) {
+  if (Platform.OS !== 'web' || !multiplier) return undefined;
+  const [fontSize, lineHeight] = TYPE_SCALE[sizeClass.replace('text-', '')].map(
+    (points) => `min(${points / 16}rem, ${points * multiplier}px)`,
+  );
+  return { fontSize, lineHeight };
+}
+
 /** Size, weight and colour come from the props; `className` is for layout. `level` makes a heading. */
 export default function AppText({
   variant = 'body',
@@ -33,6 +43,7 @@ export default function AppText({
   return (
     <Text
       className={`${VARIANTS[variant].size} ${font} ${TONES[tone]} ${className}`}
+      style={limitedGrowth(VARIANTS[variant].size, props.maxFontSizeMultiplier)}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
     />

@@ -17,7 +17,13 @@ export default function OfflineBanner({ updatedAt, className = '' }) {
       className={`flex-row items-center gap-2 rounded-[12px] bg-bar px-3 py-2 ${className}`}
     >
       <Glyph name="cloud-offline" size={16} tone="on-bar-active" />
-      <AppText strong variant="small" tone="on-bar-active" className="flex-1">
+      <AppText
+        strong
+        variant="small"
+        tone="on-bar-active"
+        maxFontSizeMultiplier={1.5}
+        className="flex-1"
+      >
         {updatedAt
           ? t('offline.bannerUpdated', { when: formatMoment(updatedAt) })
           : t('offline.banner')}

@@ -32,7 +32,7 @@ export default function Sheet({ visible, title, onClose, footer, children }) {
               style={{ paddingBottom: insets.bottom + 12 }}
             >
               <View className="flex-row items-center py-2 pl-4 pr-2">
-                <AppText variant="figure" level={2} className="flex-1">
+                <AppText variant="figure" level={2} maxFontSizeMultiplier={1.5} className="flex-1">
                   {title}
                 </AppText>
                 <GlyphButton icon="x" label={t('close')} size={22} onPress={onClose} />

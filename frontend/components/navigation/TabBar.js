@@ -51,8 +51,7 @@ export default function TabBar({ state, navigation, insets }) {
                 strong={selected}
                 tone={tone}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                className="web:text-[12px] web:leading-[16px]"
+                maxFontSizeMultiplier={1.15}
               >
                 {label}
               </AppText>

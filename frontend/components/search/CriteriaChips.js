@@ -6,7 +6,7 @@ import { countSheetFilters } from './criteria';
 import FilterSheet from './FilterSheet';
 import SortSheet from './SortSheet';
 
-export default function CriteriaChips({ criteria, onChange }) {
+export default function CriteriaChips({ criteria, onChange, children }) {
   const { t } = useTranslation('search');
   const [sheet, setSheet] = useState(null);
   const sheetProps = { criteria, onChange, onClose: () => setSheet(null) };
@@ -37,6 +37,7 @@ export default function CriteriaChips({ criteria, onChange }) {
           selected={count > 0}
           onPress={() => setSheet('filters')}
         />
+        {children}
       </ScrollView>
       <SortSheet visible={sheet === 'sort'} {...sheetProps} />
       <FilterSheet visible={sheet === 'filters'} {...sheetProps} />

@@ -8,8 +8,10 @@ import PlacePrompt from './PlacePrompt';
 import PlaceSheet from './PlaceSheet';
 import QueryPanel from './QueryPanel';
 import SearchResults from './SearchResults';
+import useIsCramped from './useIsCramped';
 import useSearchPlace from './useSearchPlace';
 import useSettledText from './useSettledText';
+import ViewToggle from './ViewToggle';
 
 export default function NearbySearch() {
   const { online } = useConnection();
@@ -19,12 +21,14 @@ export default function NearbySearch() {
   const [view, setView] = useState('list');
   const [choosingPlace, setChoosingPlace] = useState(false);
   const q = useSettledText(text.trim());
+  const cramped = useIsCramped();
   const { place } = origin;
 
   if (!online) return <OfflineSearch place={place} text={text} />;
   if (!place) return <PlacePrompt origin={origin} />;
 
   const change = (changes) => setCriteria((current) => ({ ...current, ...changes }));
+  const viewToggle = <ViewToggle view={view} onChange={setView} />;
 
   return (
     <Page tab scroll={false}>
@@ -32,12 +36,14 @@ export default function NearbySearch() {
         text={text}
         place={place}
         radiusKm={criteria.radiusKm}
-        view={view}
         onChangeText={setText}
         onChangePlace={() => setChoosingPlace(true)}
-        onChangeView={setView}
-      />
-      <CriteriaChips criteria={criteria} onChange={change} />
+      >
+        {!cramped && viewToggle}
+      </QueryPanel>
+      <CriteriaChips criteria={criteria} onChange={change}>
+        {cramped && viewToggle}
+      </CriteriaChips>
       <SearchResults
         search={{ lat: place.lat, lng: place.lng, q, ...criteria }}
         view={view}

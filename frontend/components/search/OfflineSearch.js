@@ -23,27 +23,34 @@ export default function OfflineSearch({ place, text }) {
   const saved = useSavedRestaurants();
   const restaurants = useMemo(() => (place ? nearestFirst(saved, place) : saved), [saved, place]);
 
-  const heading = (
-    <AppText variant="label" level={2} className="px-5 pb-2">
-      {t('offline.saved')}
-    </AppText>
+  const disabledSearch = (
+    <View className="mx-4 mb-3 gap-2 rounded-panel bg-band p-2.5">
+      <QueryField disabled text={text} />
+      <View className="flex-row items-center gap-2">
+        <AppText variant="small" tone="brand" className="flex-1 pl-1">
+          {t('offline.disabled')}
+        </AppText>
+        <PillButton compact label={t('common:retry')} onPress={recheck} />
+      </View>
+    </View>
+  );
+
+  const header = (
+    <>
+      {disabledSearch}
+      <AppText variant="label" level={2} className="px-5 pb-2">
+        {t('offline.saved')}
+      </AppText>
+    </>
   );
 
   return (
     <Page tab scroll={false} updatedAt={Math.max(0, ...saved.map(({ fetchedAt }) => fetchedAt))}>
-      <View className="mx-4 mb-3 gap-2 rounded-panel bg-band p-2.5">
-        <QueryField disabled text={text} />
-        <View className="flex-row items-center gap-2">
-          <AppText variant="small" tone="brand" className="flex-1 pl-1">
-            {t('offline.disabled')}
-          </AppText>
-          <PillButton compact label={t('common:retry')} onPress={recheck} />
-        </View>
-      </View>
       {restaurants.length > 0 ? (
-        <RestaurantList restaurants={restaurants} ListHeaderComponent={heading} />
+        <RestaurantList restaurants={restaurants} ListHeaderComponent={header} />
       ) : (
         <ScrollView contentContainerClassName="grow">
+          {disabledSearch}
           <StateMessage
             icon="cloud-offline"
             title={t('offline.emptyTitle')}

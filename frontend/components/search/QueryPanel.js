@@ -1,22 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../kit/AppText';
-import ChipGroup from '../kit/ChipGroup';
-import ChoiceChip from '../kit/ChoiceChip';
 import Glyph from '../kit/Glyph';
 import Tappable from '../kit/Tappable';
 import QueryField from './QueryField';
-
-const VIEWS = ['list', 'map'];
 
 export default function QueryPanel({
   text,
   place,
   radiusKm,
-  view,
   onChangeText,
   onChangePlace,
-  onChangeView,
+  children,
 }) {
   const { t } = useTranslation('search');
   const area = t('place.area', { place: place.label ?? t('place.nearYou'), km: radiusKm });
@@ -36,16 +31,7 @@ export default function QueryPanel({
           </AppText>
           <Glyph name="chevron-down" size={14} tone="brand" />
         </Tappable>
-        <ChipGroup label={t('view.label')}>
-          {VIEWS.map((name) => (
-            <ChoiceChip
-              key={name}
-              label={t(`view.${name}`)}
-              selected={name === view}
-              onPress={() => onChangeView(name)}
-            />
-          ))}
-        </ChipGroup>
+        {children}
       </View>
     </View>
   );

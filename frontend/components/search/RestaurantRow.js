@@ -11,16 +11,19 @@ import CheckBox from '../kit/CheckBox';
 import Panel from '../kit/Panel';
 import ShieldBadge, { shieldLabel } from '../kit/ShieldBadge';
 import Tappable from '../kit/Tappable';
+import useIsCramped from './useIsCramped';
 
 /** The list recycles its rows, so a row keeps no state: its tick lives in the compare set. */
 export default function RestaurantRow({ restaurant }) {
   const { t } = useTranslation('search');
   const compareSet = useCompareSet();
+  const cramped = useIsCramped();
   const { id, name, cuisine, distanceKm, score, shield } = restaurant;
   const facts = [
     openStatusText(restaurant.hours, useWallClock()),
     distanceKm !== undefined && formatDistance(distanceKm),
     cuisine,
+    restaurant.invented && t('row.invented'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -38,10 +41,10 @@ export default function RestaurantRow({ restaurant }) {
           role="link"
           aria-label={spoken.filter(Boolean).join('. ')}
           onPress={() => router.push(`/restaurant/${id}`)}
-          className="flex-1 flex-row items-center gap-2.5 py-3 pl-2.5"
+          className={`flex-1 py-3 ${cramped ? 'items-start px-3' : 'flex-row items-center gap-2.5 pl-2.5'}`}
         >
           <ShieldBadge score={score} shield={shield} />
-          <View className="flex-1">
+          <View className={cramped ? 'w-full' : 'flex-1'}>
             <AppText variant="heading" numberOfLines={3}>
               {name}
             </AppText>
@@ -57,7 +60,7 @@ export default function RestaurantRow({ restaurant }) {
           aria-label={t('row.compareNamed', { name })}
           value={compareSet.has(id)}
           onValueChange={() => compareSet.toggle(restaurant)}
-          className="pl-1.5 pr-3"
+          className={`pl-1.5 pr-3 ${cramped ? 'absolute right-0 top-3' : ''}`}
         />
       </View>
     </Panel>

@@ -5,7 +5,7 @@ import { queryClient } from '../../api/queryClient';
 import { PASSWORD } from '../../api/standIn';
 import { safeNext } from '../../components/account/useReturnAfterSignIn';
 import { readSignIn } from '../../storage/signIn';
-import { fill, press } from '../support/gestures';
+import { press, type } from '../support/actions';
 import { createStandIn, renderApp } from '../support/renderApp';
 
 const GUEST = 'You’re browsing as a guest';
@@ -23,11 +23,12 @@ describe('signing in', () => {
     const api = createStandIn();
     const { email } = api.addUser();
     const app = await renderApp('/add-restaurant?name=Caf%C3%A9%20%26%20Bar', { api });
-    await fill({ Email: email, Password: 'not the password' });
+    await type('Email', email);
+    await type('Password', 'not the password');
     await press('Sign in');
     await screen.findByText('That email and password don’t match an account.');
 
-    await fill({ Password: PASSWORD });
+    await type('Password', PASSWORD);
     await press('Sign in');
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Café & Bar');
     expect(app.getPathname()).toBe('/add-restaurant');
@@ -49,23 +50,28 @@ describe('signing in', () => {
     const api = createStandIn();
     const { email } = api.addUser();
     await renderApp('/sign-up', { api });
-    await fill({ Name: 'Diner 2', Email: 'diner2', Password: 'short' });
+    await type('Name', 'Diner 2');
+    await type('Email', 'diner2');
+    await type('Password', 'short');
     await press('Create account');
     await screen.findByText(/^Enter an email address/);
     expect(screen.getByText('Use 8 to 128 characters.')).toBeOnTheScreen();
 
-    await fill({ Email: email, Password: PASSWORD });
+    await type('Email', email);
+    await type('Password', PASSWORD);
     await press('Create account');
     await screen.findByText('An account with this email already exists.');
 
-    await fill({ Email: 'diner2@example.com' });
+    await type('Email', 'diner2@example.com');
     await press('Create account');
     expect(await screen.findByText('Diner 2')).toBeOnTheScreen();
   });
 
   test('a wrong reset code is named', async () => {
     await renderApp('/reset-password');
-    await fill({ Email: 'diner1@example.com', 'Reset code': 'WRONG', 'New password': PASSWORD });
+    await type('Email', 'diner1@example.com');
+    await type('Reset code', 'WRONG');
+    await type('New password', PASSWORD);
     await press('Set new password');
     expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
   });
@@ -117,7 +123,8 @@ describe('Account', () => {
   test('changes the password', async () => {
     const app = await openAccount();
     await press('Change password');
-    await fill({ 'Current password': PASSWORD, 'New password': 'another long password' });
+    await type('Current password', PASSWORD);
+    await type('New password', 'another long password');
     await press('Save password');
 
     await waitFor(() => expect(app.getPathname()).toBe('/account'));

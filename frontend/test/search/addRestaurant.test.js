@@ -1,7 +1,7 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 import { PASSWORD } from '../../api/standIn';
 import { DEVICE_POSITION, location } from '../support/device';
-import { fill, press } from '../support/gestures';
+import { press, type } from '../support/actions';
 import { createStandIn, renderApp } from '../support/renderApp';
 
 jest.mock('../../api/geocoder', () => ({
@@ -34,7 +34,8 @@ async function fillForm(address, api = createStandIn()) {
   accounts += 1;
   const user = api.addUser({ id: `account-${accounts}` });
   const app = await renderApp('/add-restaurant?name=Copper%20Ladle', { api, user });
-  await fill({ Cuisine: 'Thai', Address: address });
+  await type('Cuisine', 'Thai');
+  await type('Address', address);
   return Object.assign(app, { user });
 }
 
@@ -65,7 +66,7 @@ test('"Address not found" stands until the address is edited', async () => {
   await press('Find on the map');
   await screen.findByText('Address not found');
 
-  await fill({ Address: 'Windsor' });
+  await type('Address', 'Windsor');
   await waitFor(() => expect(screen.queryByText('Address not found')).toBeNull());
 });
 
@@ -110,7 +111,8 @@ test('what was typed survives having to sign in again', async () => {
   api.data.sessions.clear();
   await press('Confirm and add');
 
-  await fill({ Email: user.email, Password: PASSWORD });
+  await type('Email', user.email);
+  await type('Password', PASSWORD);
   await press('Sign in');
   expect(await screen.findByLabelText('Address')).toHaveDisplayValue('Windsor, CT');
 });

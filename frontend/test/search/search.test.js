@@ -3,7 +3,7 @@ import { AppState, RefreshControl } from 'react-native';
 import { CENTRE } from '../../api/standIn';
 import { POSITION_TIMEOUT_MS } from '../../utils/position';
 import { location, setConnected } from '../support/device';
-import { fill, press } from '../support/gestures';
+import { press, type } from '../support/actions';
 import { createStandIn, renderApp } from '../support/renderApp';
 
 jest.mock('../../api/geocoder', () => ({
@@ -38,7 +38,7 @@ async function openSearch(api = twoCities()) {
 }
 
 async function typePlace(text) {
-  await fill({ 'City or address': text });
+  await type('City or address', text);
   await press('Search here');
 }
 
@@ -163,6 +163,16 @@ describe('the place', () => {
 
     await app.restart();
     expect(await screen.findByText('Columbia, MO · 5 km')).toBeOnTheScreen();
+  });
+
+  test('is not asked for until Search is shown, when a link opens another screen', async () => {
+    const api = twoCities();
+    await renderApp(`/restaurant/${api.data.restaurants[1].id}`, { api });
+    await screen.findByText('Report fees');
+    expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+
+    await press('Back');
+    expect(await screen.findByText('Copper Ladle')).toBeOnTheScreen();
   });
 
   describe('when the position is slow', () => {
