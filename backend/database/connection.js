@@ -15,6 +15,7 @@ import pg from 'pg';
 
 const SQLITE_LOCK_WAIT_MS = 15_000;
 const SQLITE_STATEMENTS_KEPT = 200;
+const POSTGRES_ABANDONED_MS = 60_000;
 const POSTGRES_CONNECT_WAIT_MS = 15_000;
 
 export const sqliteFile = (dataDir) => path.join(dataDir, 'fee-guide.sqlite');
@@ -97,6 +98,8 @@ function postgresDialect(connectionString) {
     types,
     connectionTimeoutMillis: POSTGRES_CONNECT_WAIT_MS,
     keepAlive: true,
+    // Frees the locks of a process that has frozen, or whose machine has gone without a word.
+    idle_in_transaction_session_timeout: POSTGRES_ABANDONED_MS,
   });
 
   // A lost connection fails its query and is replaced by the pool. It also emits an error event,

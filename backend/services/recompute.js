@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { assessRestaurant, utcDate } from '@fee-guide/rules';
 import { inTransaction } from '../database/connection.js';
 import { insertFlag, reportIdsExemptFrom } from '../database/flags.js';
@@ -39,6 +40,8 @@ export async function refreshStale(db, ids, instant) {
         if (isStale(row, instant)) await recomputeRestaurant(trx, row.id, instant);
       }
     });
+    // SQLite never waits on the event loop, so a long refresh would hold up every other request.
+    await nextTurn();
   }
 }
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { findLongestStale } from '../../database/search/stale.js';
+import { refreshStale } from '../../services/recompute.js';
 import { startSweeper } from '../../services/sweeper.js';
 import { eventually } from '../support/faults.js';
 import { PHILADELPHIA, suiteApi } from '../support/api.js';
@@ -34,5 +36,22 @@ describeOnEachEngine('the sweeper', (engine) => {
       assert.deepEqual(scoresById(stored), scoresById(assessedOn(restaurants, today)));
     }
     assert.equal(log.error.mock.callCount(), 1);
+  });
+});
+
+describeOnEachEngine('a long refresh', (engine) => {
+  const api = suiteApi(engine);
+
+  test('lets other work run before it ends', async () => {
+    await addDiners(api.db);
+    await addRestaurantsAround(api, seededDraws('long refresh'), PHILADELPHIA, 200);
+    api.clock.advance({ days: 365 });
+    const findStale = () => findLongestStale(api.db, api.clock.today(), 200);
+
+    const refreshing = refreshStale(api.db, await findStale(), api.clock.now());
+    await nextTurn();
+    assert.notDeepEqual(await findStale(), []);
+    await refreshing;
+    assert.deepEqual(await findStale(), []);
   });
 });
