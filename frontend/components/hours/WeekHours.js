@@ -2,8 +2,7 @@ import { weekdayOf } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../kit/AppText';
-import DayHours from './DayHours';
-import { WEEK_FROM_MONDAY, weekdayName } from './hoursWords';
+import { dayHoursLines, WEEK_FROM_MONDAY, weekdayName } from './hoursWords';
 import { useWallClock } from './useWallClock';
 
 export default function WeekHours({ hours }) {
@@ -20,12 +19,9 @@ export default function WeekHours({ hours }) {
             <AppText variant="small" strong={isToday}>
               {isToday ? t('hours.today', { day }) : day}
             </AppText>
-            <DayHours
-              hours={hours}
-              weekday={weekday}
-              strong={isToday}
-              className="grow text-right"
-            />
+            <AppText variant="small" strong={isToday} className="max-w-full grow text-right">
+              {dayHoursLines(hours, weekday).join('\n')}
+            </AppText>
           </View>
         );
       })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ruleOn } from '../../api/moderation';
 import { formatDay } from '../../utils/format';
-import { dinersReportText, feeAmount, feeName } from '../fees/feeWords';
+import { dinersReportText, dotted, feeAmount, feeName } from '../fees/feeWords';
 import AppText from '../kit/AppText';
 import Notice from '../kit/Notice';
 import DecisionButton from './DecisionButton';
@@ -78,8 +78,10 @@ export default function ClaimEntry({ item: claim }) {
       <Fact name={t('claim.phone')} value={claim.contactPhone} />
       <Fact name={t('claim.proof')} value={claim.proofNote} />
       <AppText variant="small" tone="muted">
-        {t('claim.filed', { day: formatDay(claim.createdAt) })} ·{' '}
-        {t('accountAge', { count: Math.max(accountDays, 0) })}
+        {dotted(
+          t('claim.filed', { day: formatDay(claim.createdAt) }),
+          t('accountAge', { count: Math.max(accountDays, 0) }),
+        )}
       </AppText>
     </QueueEntry>
   );

@@ -2,6 +2,7 @@ import { FLAG_REASONS } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import { ruleOn } from '../../api/moderation';
 import { formatDay } from '../../utils/format';
+import { dotted } from '../fees/feeWords';
 import TagList from '../fees/TagList';
 import ReportBody from '../reports/ReportBody';
 import DecisionButton from './DecisionButton';
@@ -42,15 +43,15 @@ export default function ReportEntry({ item: report }) {
     ...(status === 'hidden' ? [{ icon: 'eye-closed', label: t('report.hidden') }] : []),
     ...reasons.map((reason) => ({ icon: 'report', label: reasonText(reason) })),
   ];
-  const hint = [
+  const hint = dotted(
     t('restaurant:reports.visit', { day: formatDay(report.visitDate) }),
     t('accountAge', { count: report.authorAccountDays }),
-  ];
+  );
 
   return (
     <QueueEntry
       restaurant={restaurant}
-      hint={hint.join(' · ')}
+      hint={hint}
       barred={report.own && t('report.own')}
       actions={<Decisions report={report} />}
     >
