@@ -78,6 +78,14 @@ test('a row says what diners report, and opens the detail with one request', asy
   expect(apiCalls).toEqual([`GET /api/restaurants/${restaurant.id}`]);
 });
 
+test('a link opens the detail with one request', async ({ page, api, apiCalls }) => {
+  const restaurant = await api.addRestaurant();
+  await page.goto(`/restaurant/${restaurant.id}`, { waitUntil: 'networkidle' });
+
+  await expect(page.getByRole('heading', { name: 'Not enough data' })).toBeVisible();
+  expect(apiCalls).toEqual([`GET /api/restaurants/${restaurant.id}`]);
+});
+
 test('Saturday 18:00–02:00 with Sunday closed is open on Sunday at 01:00, closed at 02:00', async ({
   page,
   api,
