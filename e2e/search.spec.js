@@ -45,6 +45,14 @@ async function addThreeRestaurants(api) {
   return { near, middle };
 }
 
+const kitchen = (number) => `Kitchen ${String(number).padStart(3, '0')}`;
+
+async function addKitchens(api, count) {
+  for (let number = 1; number <= count; number += 1) {
+    await api.addRestaurant({ name: kitchen(number), ...kmNorth(number / 50) });
+  }
+}
+
 test('Acceptance 1: an empty database shows the empty state with "Add a restaurant"', async ({
   page,
   api,
@@ -140,12 +148,9 @@ test('ticking Compare on the first of 200 rows and scrolling leaves only that ro
   page,
   api,
 }) => {
-  const nameOf = (number) => `Kitchen ${String(number).padStart(3, '0')}`;
-  for (let number = 1; number <= 200; number += 1) {
-    await api.addRestaurant({ name: nameOf(number), ...kmNorth(number / 50) });
-  }
+  await addKitchens(api, 200);
   await page.goto('/');
-  await page.getByRole('checkbox', { name: `Compare ${nameOf(1)}` }).click();
+  await page.getByRole('checkbox', { name: `Compare ${kitchen(1)}` }).click();
 
   const seen = new Set();
   const ticked = new Set();
@@ -162,12 +167,30 @@ test('ticking Compare on the first of 200 rows and scrolling leaves only that ro
   };
   const scrolling = { intervals: [50], timeout: 90_000 };
 
-  await expect.poll(() => noteTicksAndScroll(500), scrolling).toContain(`Compare ${nameOf(200)}`);
-  await expect.poll(() => noteTicksAndScroll(-3000), scrolling).toContain(`Compare ${nameOf(1)}`);
+  await expect.poll(() => noteTicksAndScroll(500), scrolling).toContain(`Compare ${kitchen(200)}`);
+  await expect.poll(() => noteTicksAndScroll(-3000), scrolling).toContain(`Compare ${kitchen(1)}`);
 
   expect(seen.size).toBeGreaterThan(100);
-  expect([...ticked]).toEqual([`Compare ${nameOf(1)}`]);
-  await expect(page.getByRole('checkbox', { name: `Compare ${nameOf(1)}` })).toBeChecked();
+  expect([...ticked]).toEqual([`Compare ${kitchen(1)}`]);
+  await expect(page.getByRole('checkbox', { name: `Compare ${kitchen(1)}` })).toBeChecked();
+});
+
+test('opening a row fetches no more pages, and going back finds the list where it was', async ({
+  page,
+  api,
+  apiCalls,
+}) => {
+  await addKitchens(api, 70);
+  await page.goto('/');
+  await row(page, kitchen(1)).hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(row(page, kitchen(1))).not.toBeInViewport();
+  await row(page, kitchen(13)).click();
+  await expect(button(page, 'Report fees')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(row(page, kitchen(13))).toBeInViewport();
+  expect(apiCalls.filter((call) => call === 'GET /api/restaurants')).toHaveLength(1);
 });
 
 test('the map draws pins to scale, and a pin leads to its restaurant', async ({ page, api }) => {
@@ -183,6 +206,22 @@ test('the map draws pins to scale, and a pin leads to its restaurant', async ({ 
   await pin('Juniper').click();
   await row(page, 'Juniper Table').click();
   await expect(page).toHaveURL(`/restaurant/${middle.id}`);
+});
+
+test('at 320 points with text at 200%, a row keeps its words whole', async ({ page, api }) => {
+  await api.addRestaurant({ name: 'Saffron' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addInitScript(() =>
+    document.addEventListener('DOMContentLoaded', () => {
+      document.documentElement.style.fontSize = '200%';
+    }),
+  );
+  await page.goto('/');
+
+  const name = page.getByText('Saffron');
+  await expect(name).toHaveCSS('line-height', '48px');
+  await expect(name).toHaveCSS('height', '48px');
+  await expectAccessible(page);
 });
 
 test('a position that never answers falls back to the city prompt', async ({ page }) => {

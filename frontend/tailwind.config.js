@@ -15,7 +15,13 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { transparent: 'transparent', scrim: '#00000099', ...Object.fromEntries(colorRoles) },
+    colors: {
+      transparent: 'transparent',
+      scrim: '#00000099',
+      // Tailwind's base styles paint placeholders in this one.
+      gray: { 400: 'var(--color-muted)' },
+      ...Object.fromEntries(colorRoles),
+    },
     spacing: mapValues(spacing, inPoints),
     fontSize: mapValues(TYPE_SCALE, inRem),
     extend: {

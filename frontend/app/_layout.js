@@ -1,4 +1,5 @@
 import '../global.css';
+import '../theme/coveredScreens.css';
 import '../locales';
 import '../utils/zodWithoutEval';
 import CrashBoundary from '../components/crash/CrashBoundary';

@@ -42,7 +42,7 @@ export default function AppText({
   const font = (strong ?? VARIANTS[variant].strong) ? 'font-strong' : 'font-regular';
   return (
     <Text
-      className={`${VARIANTS[variant].size} ${font} ${TONES[tone]} ${className}`}
+      className={`web:min-w-0 ${VARIANTS[variant].size} ${font} ${TONES[tone]} ${className}`}
       style={limitedGrowth(VARIANTS[variant].size, props.maxFontSizeMultiplier)}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}

@@ -59,7 +59,7 @@ export default function PillField({
           textAlignVertical={multiline ? 'top' : 'center'}
           placeholderTextColor={palette.muted}
           cursorColor={palette.brand}
-          className={`relative min-w-0 flex-1 px-0 py-2.5 font-regular text-[1rem] text-ink web:outline-none ${multiline ? 'min-h-24' : 'min-h-11'}`}
+          className={`min-w-0 flex-1 px-0 py-2.5 font-regular text-[1rem] text-ink web:outline-none ${multiline ? 'min-h-24' : 'min-h-11'}`}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -89,8 +89,7 @@ export default function PlainMap(props) {
   const { t } = useTranslation('search');
   const [size, setSize] = useState(null);
 
-  // A screen that is out of sight measures as nothing.
-  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
+  const measure = ({ nativeEvent: { layout } }) => setSize(layout);
 
   return (
     <View
