@@ -11,6 +11,11 @@ const SEARCH_INDEXES = {
   restaurants_by_name: ['cell', 'nameKey', 'id', ...TESTED],
 };
 
+const STALE_INDEXES = {
+  restaurants_by_stale_date: ['staleOn'],
+  restaurants_by_stale_area: ['band', 'staleOn', 'lng', 'x', 'y', 'z', 'id'],
+};
+
 export async function up(db) {
   const columns = [
     ['band', 'integer', 0],
@@ -33,10 +38,12 @@ export async function up(db) {
   for (const [name, indexed] of Object.entries(SEARCH_INDEXES)) {
     await db.schema.createIndex(name).on('restaurants').columns(indexed).execute();
   }
-  await db.schema
-    .createIndex('restaurants_by_stale_date')
-    .on('restaurants')
-    .columns(['staleOn', 'x', 'y', 'z', 'id'])
-    .where('staleOn', 'is not', null)
-    .execute();
+  for (const [name, indexed] of Object.entries(STALE_INDEXES)) {
+    await db.schema
+      .createIndex(name)
+      .on('restaurants')
+      .columns(indexed)
+      .where('staleOn', 'is not', null)
+      .execute();
+  }
 }

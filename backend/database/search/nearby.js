@@ -1,3 +1,4 @@
+import { isPostgres } from '../connection.js';
 import { runPrepared } from '../prepared.js';
 import { SUMMARY_COLUMNS } from '../restaurants.js';
 import { CHORD, chordToKm, circleValues, coverOfBoxes, coverOfCells, IN_CIRCLE } from './area.js';
@@ -12,6 +13,7 @@ const SORTS = {
 };
 
 const FIRST_RING_KM = 0.6;
+const FIRST_FILTERED_RING_KM = 1.8;
 const WIDENING = 4;
 
 /** A circle this small has so few rows that sorting them all beats walking whole cells. */
@@ -42,7 +44,7 @@ async function findInWideningRings(db, search, { after, count }) {
   const rows = [];
   const startKm = chordToKm(Math.max(0, after[0]));
   const isFiltered = filtersByScore(search) || search.q;
-  for (let ringKm = FIRST_RING_KM * (isFiltered ? WIDENING : 1); ; ringKm *= WIDENING) {
+  for (let ringKm = isFiltered ? FIRST_FILTERED_RING_KM : FIRST_RING_KM; ; ringKm *= WIDENING) {
     // A ring has the same area on every page, however far out the page starts.
     const reachKm = Math.hypot(startKm, ringKm);
     const radiusKm = reachKm * 2 > search.radiusKm ? search.radiusKm : reachKm;
@@ -58,7 +60,8 @@ async function findInWideningRings(db, search, { after, count }) {
 
 function findInCover(db, search, cover, { after, count }) {
   const filter = filterOf(search);
-  return runPrepared(db, pageSql(SORTS[search.sort].keys, cover.conditions, filter.condition), {
+  const text = pageSql(db, SORTS[search.sort].keys, cover.conditions, filter.condition);
+  return runPrepared(db, text, {
     ...filter.values,
     ...cover.values,
     ...circleValues(search, search.radiusKm),
@@ -68,8 +71,13 @@ function findInCover(db, search, cover, { after, count }) {
 }
 
 /** Takes a page from each stretch of an index, merges them, and reads only the winners' rows. */
-function pageSql(keys, stretches, filter) {
+function pageSql(db, keys, stretches, filter) {
+  // SQLite's indexes carry the row's own number, which spares a look-up by id.
+  const rowKey = isPostgres(db) ? 'id' : 'rowid';
   const valueOf = (key) => (key === 'chord' ? CHORD : quoted(key));
+  const selected = [...new Set([...keys, rowKey])].map(
+    (key) => `${valueOf(key)} as ${quoted(key)}`,
+  );
   const pageKeys = keys.map((key) => `page.${quoted(key)}`);
   // SQLite would plan again on every run if the limit were a bare parameter.
   const firstRows = `order by ${keys.map(quoted)} limit cast(@count as integer)`;
@@ -77,7 +85,7 @@ function pageSql(keys, stretches, filter) {
   const pages = stretches.map(
     (stretch) => `
       select * from (
-        select ${keys.map((key) => `${valueOf(key)} as ${quoted(key)}`)} from restaurants
+        select ${selected} from restaurants
         where ${stretch} and ${filter} and ${IN_CIRCLE}
           and (${keys.map(valueOf)}) > (${keys.map((_, index) => `@after${index}`)})
         ${firstRows}
@@ -86,6 +94,6 @@ function pageSql(keys, stretches, filter) {
   return `
     select ${pageKeys}, ${ROW_COLUMNS}
     from (${pages.join(' union all ')} ${firstRows}) as page
-    join restaurants on restaurants.id = page.id
+    join restaurants on restaurants.${rowKey} = page.${rowKey}
     order by ${pageKeys}`;
 }

@@ -1,5 +1,6 @@
 import { runPrepared } from '../prepared.js';
-import { circleValues, IN_CIRCLE } from './area.js';
+import { circleValues, coverOfBoxes, IN_CIRCLE } from './area.js';
+import { boxesAround } from './grid.js';
 
 const EARLIEST = 'select min("staleOn") as earliest from restaurants where "staleOn" is not null';
 const STALE = 'select id from restaurants where "staleOn" <= @today';
@@ -8,12 +9,14 @@ const idsOf = (rows) => rows.map((row) => row.id);
 
 /** The restaurants of a search's circle whose stored assessment the calendar may have outdated. */
 export async function findStaleInArea(db, search, today) {
-  // Usually nothing anywhere is outdated, and asking that costs half as much.
+  // Usually nothing anywhere is outdated, which is quicker to ask.
   const [{ earliest }] = await runPrepared(db, EARLIEST);
   if (earliest === null || earliest > today) return [];
 
-  const values = { today, ...circleValues(search, search.radiusKm) };
-  return idsOf(await runPrepared(db, `${STALE} and ${IN_CIRCLE} order by "staleOn"`, values));
+  const { conditions, values } = coverOfBoxes(boxesAround(search, search.radiusKm));
+  const inArea = conditions.map((stretch) => `${STALE} and ${stretch} and ${IN_CIRCLE}`);
+  const circle = circleValues(search, search.radiusKm);
+  return idsOf(await runPrepared(db, inArea.join(' union all '), { today, ...values, ...circle }));
 }
 
 export const findLongestStale = async (db, today, count) =>
