@@ -18,7 +18,6 @@ export default function AmountField({ control, name, ...props }) {
       name={name}
       inputMode="decimal"
       autoComplete="off"
-      selectTextOnFocus
       onChangeText={onChangeText}
       {...props}
     />

@@ -20,6 +20,7 @@ export default function BillFields({ control, currency }) {
         <AmountField
           control={control}
           name="partySize"
+          selectTextOnFocus
           label={t('partySize')}
           inputMode="numeric"
           className="flex-1"
@@ -27,6 +28,7 @@ export default function BillFields({ control, currency }) {
         <AmountField
           control={control}
           name="tipPct"
+          selectTextOnFocus
           label={t('tip')}
           suffix="%"
           className="flex-1"
