@@ -77,11 +77,7 @@ export default function FeeRow({ field, currency, detailsLink, children, ref }) 
       {offersReceipt && (
         <View className="-mb-2 flex-row flex-wrap gap-x-4">
           {!(isTyping && row.subtotal !== null) && (
-            <TextLink
-              className="max-w-full"
-              label={t('fromReceipt')}
-              onPress={() => startTyping({ subtotal: '' })}
-            />
+            <TextLink label={t('fromReceipt')} onPress={() => startTyping({ subtotal: '' })} />
           )}
           {isCharged && detailsLink}
           {offersAnotherPart && (
