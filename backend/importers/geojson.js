@@ -5,6 +5,7 @@ import { cleanCell, findFields, headerKey } from './columns.js';
 
 const DEEPEST_NESTING = 32;
 const LONGEST_VALUE = 1_000_000;
+const REMEMBERED_SHAPES = 2000;
 const AFTER_LINE_BREAK = /(?<=\n)/;
 
 /** Calls the tokenizer line by line, since it keeps no count of its own. */
@@ -84,11 +85,24 @@ function textOf(value) {
   return isScalar(value) ? cleanCell(String(value)) : '';
 }
 
-function fieldsOf({ id, properties, geometry }, columns) {
+/** `findFields` for a feature's tags. Most features have the same tags as some earlier one. */
+function fieldFinder(columns) {
+  const known = new Map();
+  return (names) => {
+    const shape = JSON.stringify(names);
+    if (!known.has(shape)) {
+      if (known.size >= REMEMBERED_SHAPES) known.clear();
+      known.set(shape, findFields(names.map(headerKey), columns));
+    }
+    return known.get(shape);
+  };
+}
+
+function fieldsOf({ id, properties, geometry }, fieldsAmong) {
   // Older Overpass exports nest the tags. "building" is a kind there, and not a house number.
   const { building, ...tags } = { ...properties, ...properties?.tags };
   const values = Object.values(tags);
-  const found = findFields(Object.keys(tags).map(headerKey), columns);
+  const found = fieldsAmong(Object.keys(tags));
   const fields = Object.fromEntries(found.map(([field, index]) => [field, textOf(values[index])]));
   const [lng, lat] = middleOf(geometry).map(textOf);
   // A feature's numeric id is often just its place in the file.
@@ -100,8 +114,10 @@ function fieldsOf({ id, properties, geometry }, columns) {
 }
 
 export async function* readGeoJson(text, columns) {
+  const fieldsAmong = fieldFinder(columns);
   for await (const { line, feature, copyright } of featuresOf(text)) {
     if (!feature?.properties && !feature?.geometry) yield { line, cause: 'it is not a feature' };
-    else yield { line, fields: { ...fieldsOf(feature, columns), copyright: textOf(copyright) } };
+    else
+      yield { line, fields: { ...fieldsOf(feature, fieldsAmong), copyright: textOf(copyright) } };
   }
 }
