@@ -27,18 +27,25 @@ const SAFE_EVENT_FIELDS = [
 
 const pick = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));
 
-const safeMessage = (message = '') =>
+const safeMessage = (message) =>
   CODE_ONLY_MESSAGES.map((wording) => message.match(wording)?.[0]).find(Boolean) ?? WITHHELD;
 
-// Sentry also reads frames out of a message's later lines, and out of the page's address.
+// Sentry also makes a frame out of the page's address.
 const isCodeFrame = ({ filename = '', colno }) =>
   colno !== undefined && /^app:\/\/\/[\w./-]+\.(js|bundle|jsbundle)$/.test(filename);
 
-const safeException = ({ type = '', value, mechanism, stacktrace }) => ({
+// A stack starts with its message, and Sentry takes any line of that with a position for a frame.
+const isPartOf = (message, { lineno }) => new RegExp(`:0*${lineno}:\\d`).test(message);
+
+const safeException = ({ type = '', value = '', mechanism, stacktrace }) => ({
   type: /^\w*Error$/.test(type) ? type : 'Error',
   value: safeMessage(value),
   mechanism: mechanism && pick(mechanism, ['type', 'handled']),
-  stacktrace: { frames: (stacktrace?.frames ?? []).filter(isCodeFrame) },
+  stacktrace: {
+    frames: (stacktrace?.frames ?? []).filter(
+      (frame) => isCodeFrame(frame) && !isPartOf(value, frame),
+    ),
+  },
 });
 
 /** `/restaurants/4f…/reports?lat=39.9` becomes `/restaurants/:id/reports`. */
