@@ -95,6 +95,12 @@ test('one subtotal gives each total in its own currency, offline too', async ({
 
   await expect(cell(page, 'Copper Ladle', 'Estimated total')).toContainText('$2,080.00');
   await expect(cell(page, 'Juniper Table', 'Estimated total')).toContainText('¥2,200');
+
+  // A total too long for its column takes the whole width, under its restaurant's name.
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByLabel('Subtotal', { exact: true }).fill('99000000');
+  const longTotal = cell(page, 'Copper Ladle', 'Estimated total');
+  await expect(longTotal).toContainText('Copper Ladle$102,960,000.00');
 });
 
 eachScheme(() => {

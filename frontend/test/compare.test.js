@@ -68,7 +68,7 @@ test('tells verified, contradicted, unverified and unknown fees apart', async ()
     'Copper Ladle, Service charge: 4%, Diner-reported ×2',
     'Copper Ladle, Card surcharge: None, Owner-verified, Diners report 3%',
     'Copper Ladle, Corkage: $15.00, Diner-reported ×2',
-    'Juniper Table, Score: Not enough data',
+    'Juniper Table, Score: Not enough data, Service 20% unverified',
     'Juniper Table, Service charge: 20%, Unverified ×1',
     'Juniper Table, Card surcharge: Not yet reported',
     'Juniper Table, Hours today: Hours unknown',

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import AppText from '../kit/AppText';
 import ColumnCell from './ColumnCell';
 
-function Facts({ column, title, facts }) {
+const figureLength = ({ picture, small, value }) => (picture || small ? 0 : value.length);
+
+function Facts({ restaurant, stacked, title, facts }) {
   const { t } = useTranslation('compare');
-  const { restaurant, stacked } = column;
   const { picture, value, faint, small, notes = [], dinersReport } = facts;
   const spoken = [value, ...notes, dinersReport].filter(Boolean).join(', ');
 
@@ -48,7 +49,12 @@ function Facts({ column, title, facts }) {
 
 /** One subject across the columns. `factsOf(restaurant)` gives a cell's words: see `rowFacts`. */
 export default function CompareRow({ columns, title, hideTitle, factsOf }) {
-  const [{ stacked }] = columns;
+  const cells = columns.map((column) => ({ column, facts: factsOf(column.restaurant) }));
+  // An amount that broke across lines would read as another amount.
+  const stacked = cells.some(
+    ({ column, facts }) => column.stacked || figureLength(facts) > column.digitsThatFit,
+  );
+
   return (
     <View className={`gap-1.5 py-2.5 ${hideTitle ? '' : 'border-t border-divider'}`}>
       {!hideTitle && (
@@ -57,9 +63,9 @@ export default function CompareRow({ columns, title, hideTitle, factsOf }) {
         </AppText>
       )}
       <View className={stacked ? '' : 'flex-row'}>
-        {columns.map((column) => (
-          <ColumnCell key={column.restaurant.id} column={column} name={title}>
-            <Facts column={column} title={title} facts={factsOf(column.restaurant)} />
+        {cells.map(({ column, facts }) => (
+          <ColumnCell key={column.restaurant.id} column={{ ...column, stacked }} name={title}>
+            <Facts restaurant={column.restaurant} stacked={stacked} title={title} facts={facts} />
           </ColumnCell>
         ))}
       </View>

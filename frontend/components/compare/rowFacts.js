@@ -5,6 +5,7 @@ import i18n from '../../locales';
 import { formatMoney } from '../../utils/format';
 import { unverifiedOf } from '../estimate/unverifiedOf';
 import {
+  briefFee,
   coverageText,
   dinersReportText,
   dotted,
@@ -12,16 +13,22 @@ import {
   feeDetails,
   feeName,
   feeSource,
+  unverifiedCharges,
 } from '../fees/feeWords';
 import { dayHoursLines, openStatusText } from '../hours/hoursWords';
 import ShieldBadge, { shieldLabel } from '../kit/ShieldBadge';
 
 const t = i18n.getFixedT(null, 'compare');
 
-export const scoreFacts = ({ score, shield, arithmetic }) => ({
+export const scoreFacts = ({ score, shield, arithmetic, unverified, currency }) => ({
   picture: <ShieldBadge score={score} shield={shield} />,
   value: score !== null && shieldLabel(t, { score, shield }),
-  notes: [score === null ? t('common:shield.none') : coverageText(arithmetic, { short: true })],
+  notes: [
+    score === null ? t('common:shield.none') : coverageText(arithmetic, { short: true }),
+    ...unverifiedCharges(unverified).map((charge) =>
+      t('fees:briefUnverified', { fee: briefFee(charge, currency) }),
+    ),
+  ],
 });
 
 export function feeFacts(restaurant, type) {
@@ -44,13 +51,17 @@ export function feeFacts(restaurant, type) {
   };
 }
 
+const keepTimesWhole = (line) => line.replace(/(\d) /g, '$1\u00a0');
+
 export function hoursFacts({ hours }, clock) {
   const status = openStatusText(hours, clock);
   return {
     value: status,
     small: true,
     faint: openStatus(hours, clock) === 'unknown',
-    notes: dayHoursLines(hours, weekdayOf(clock)).filter((line) => line !== status),
+    notes: dayHoursLines(hours, weekdayOf(clock))
+      .filter((line) => line !== status)
+      .map(keepTimesWhole),
   };
 }
 

@@ -1,10 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useCompareSet } from '../../providers/CompareSetProvider';
 import { createColumnMotion } from './columnMotion';
-import { useTextScale } from './useTextScale';
+import { useTextScale } from '../../utils/useTextScale';
 
 // At the usual text size. Any narrower, and words would break in the middle.
 const NARROWEST_COLUMN = 92;
+const DIGIT_WIDTH = 11;
+const CELL_PADDING = 12;
 
 /** Lays the restaurants out side by side, or `stacked` where large text leaves no room for that. */
 export function useColumns(restaurants) {
@@ -26,6 +28,7 @@ export function useColumns(restaurants) {
       restaurant,
       motion: motions.get(restaurant.id),
       width: share,
+      digitsThatFit: share > 0 ? (share - CELL_PADDING) / (DIGIT_WIDTH * textScale) : Infinity,
       stacked,
     })),
     measure: ({ nativeEvent }) => setTableWidth(nativeEvent.layout.width),

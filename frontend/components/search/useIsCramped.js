@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useTextScale } from '../compare/useTextScale';
+import { useTextScale } from '../../utils/useTextScale';
 
 const NARROWEST_SIDE_BY_SIDE = 280;
 
