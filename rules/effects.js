@@ -4,6 +4,18 @@ import { FEE_TYPES } from './feeTypes.js';
 import { gapBetween } from './hundredths.js';
 import { isExpired, liveReports, votesFor } from './votes.js';
 
+/** All that a report can do to a fee, in the order that a diner is told. */
+export const REPORT_EFFECTS = [
+  'verified',
+  'confirmed',
+  'needs_one_more',
+  'differs',
+  'superseded',
+  'expired',
+  'own_listing',
+  'inactive',
+];
+
 /**
  * What one report does to each fee that it gives, found by counting with and without it.
  * Takes the same input as `assessRestaurant`.

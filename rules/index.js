@@ -12,7 +12,7 @@ export {
   wallClock,
   weekdayOf,
 } from './dates.js';
-export { reportEffects } from './effects.js';
+export { REPORT_EFFECTS, reportEffects } from './effects.js';
 export { estimateBill } from './estimate.js';
 export { RECENT_DAYS } from './evidence.js';
 export { feeOf, isVerifiedNone, mergeFees, tipRange } from './fees.js';

@@ -1,4 +1,4 @@
-import { FEE_TYPES, FLAG_REASONS, SERVICE_KINDS } from '@fee-guide/rules';
+import { FEE_TYPES, FLAG_REASONS, SERVICE_KINDS, REPORT_EFFECTS } from '@fee-guide/rules';
 import { z } from 'zod';
 import { dateText, instantText } from './parts.js';
 import { feeType, restaurantSchema } from './restaurant.js';
@@ -27,16 +27,7 @@ export const storedReportSchema = publicReportSchema
   })
   .meta({ id: 'Report' });
 
-const effect = z.enum([
-  'verified',
-  'confirmed',
-  'needs_one_more',
-  'differs',
-  'superseded',
-  'expired',
-  'own_listing',
-  'inactive',
-]);
+const effect = z.enum(REPORT_EFFECTS);
 
 export const reportOutcomeSchema = z
   .object({

@@ -1,18 +1,7 @@
-import { LIVE_DAYS } from '@fee-guide/rules';
+import { LIVE_DAYS, REPORT_EFFECTS } from '@fee-guide/rules';
 import i18n from '../../locales';
 
 const t = i18n.getFixedT(null, 'report');
-
-const EFFECT_ORDER = [
-  'verified',
-  'confirmed',
-  'needs_one_more',
-  'differs',
-  'superseded',
-  'expired',
-  'own_listing',
-  'inactive',
-];
 
 function feeList(types) {
   const bothPresets = types.includes('tip_prompt_low') && types.includes('tip_prompt_high');
@@ -22,7 +11,7 @@ function feeList(types) {
 
 /** What a report did, a line for each kind of effect: "Now verified: service charge". */
 export function effectsText(effects) {
-  return EFFECT_ORDER.flatMap((kind) => {
+  return REPORT_EFFECTS.flatMap((kind) => {
     const types = effects.filter(({ effect }) => effect === kind).map(({ type }) => type);
     return types.length > 0 ? t(`effect.${kind}`, { fees: feeList(types), days: LIVE_DAYS }) : [];
   }).join('\n');
