@@ -7,8 +7,12 @@ function findServer() {
   if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
   if (Platform.OS === 'web') return '';
 
-  // In development the API runs on the computer that serves the bundle.
-  const devHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  // In development the API runs on the computer that serves the bundle. Only Expo Go is told
+  // `hostUri`; a build of your own finds that computer in the `location` that Expo provides.
+  const devHost =
+    Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ??
+    globalThis.location?.hostname ??
+    'localhost';
   return `http://${devHost}:${process.env.EXPO_PUBLIC_API_PORT ?? DEVELOPMENT_API_PORT}`;
 }
 

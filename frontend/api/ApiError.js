@@ -12,6 +12,8 @@ export class ApiError extends Error {
     this.details = details;
     this.retryAfter = retryAfter;
     this.unreachable = code === 'unreachable';
+    // `unavailable` is what a proxy says in place of an API that is down.
+    this.answered = status !== null && code !== 'unavailable';
   }
 }
 

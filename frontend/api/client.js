@@ -18,7 +18,7 @@ const subscribeTo = (listeners) => (listener) => {
 /** Calls `listener(apiError, { method, url, token })` for each failure. Returns the unsubscribe. */
 export const onRequestFailure = subscribeTo(failureListeners);
 
-/** Calls `listener()` whenever the server answers, even with a refusal. */
+/** Calls `listener()` whenever the API answers, even with a refusal. */
 export const onServerAnswer = subscribeTo(answerListeners);
 
 export function setSignedInToken(token) {
@@ -41,9 +41,9 @@ client.interceptors.response.use(
   },
   (failure) => {
     if (isCancel(failure) || !failure.isAxiosError) throw failure;
-    if (failure.response) answerListeners.forEach((listener) => listener());
-
     const error = toApiError(failure);
+    if (error.answered) answerListeners.forEach((listener) => listener());
+
     const { method, url, token } = failure.config ?? {};
     failureListeners.forEach((listener) => listener(error, { method, url, token }));
     throw error;

@@ -2,11 +2,21 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { client, onRequestFailure, onServerAnswer } from './client';
 
+const HEALTH = '/health';
 const PROBE_INTERVAL_MS = 5000;
 
+let openProbes = new AbortController();
+
+const probe = (options) =>
+  client.get(HEALTH, { token: null, signal: openProbes.signal, ...options }).catch(() => {});
+
 /** Asks the API for a sign of life. `watchConnection` hears the outcome. */
-export function probeServer() {
-  return client.get('/health', { token: null }).catch(() => {});
+export const probeServer = () => probe();
+
+/** Once the API has answered, a probe that is still waiting would only bring old news. */
+function dropProbes() {
+  openProbes.abort();
+  openProbes = new AbortController();
 }
 
 /** Keeps react-query's online state true while the device has a network and the API answers. */
@@ -17,11 +27,19 @@ export function watchConnection() {
   function setOnline(online) {
     onlineManager.setOnline(online);
     if (online) {
+      dropProbes();
       clearInterval(probeTimer);
       probeTimer = null;
     } else {
       probeTimer ??= setInterval(probeServer, PROBE_INTERVAL_MS);
     }
+  }
+
+  // A dead link times out just as a slow search does. Only a probe tells the two apart.
+  function judgeFailure(error, { url }) {
+    if (error.answered) return;
+    if (error.unreachable || url === HEALTH) setOnline(false);
+    else if (onlineManager.isOnline()) probe({ timeout: PROBE_INTERVAL_MS });
   }
 
   // NetInfo's own check would poll a third party. What matters here is whether the API answers.
@@ -30,7 +48,7 @@ export function watchConnection() {
 
   const subscriptions = [
     onServerAnswer(() => setOnline(true)),
-    onRequestFailure((error) => error.unreachable && setOnline(false)),
+    onRequestFailure(judgeFailure),
     NetInfo.addEventListener(({ isConnected }) => {
       // `isConnected` is null until the device knows.
       const connected = isConnected !== false;
