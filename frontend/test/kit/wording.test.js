@@ -2,7 +2,14 @@ import { FIELD_ERROR_CODES } from '@fee-guide/rules';
 import { toApiError } from '../../api/ApiError';
 import errors from '../../locales/en/errors.json';
 import { errorText, fieldErrorText } from '../../utils/errorText';
-import { formatDay, formatDistance, formatMoney, formatPercent } from '../../utils/format';
+import {
+  formatClock,
+  formatDay,
+  formatDistance,
+  formatMoment,
+  formatMoney,
+  formatPercent,
+} from '../../utils/format';
 
 test('every field error of the rules has its own words', () => {
   expect(Object.keys(errors.field)).toEqual(expect.arrayContaining(FIELD_ERROR_CODES));
@@ -48,6 +55,20 @@ test('a day gains its year before it could be mistaken for this year’s', () =>
   expect(formatDay('2026-01-08', now)).toBe('8 Jan 2026');
 });
 
+test('times follow the device’s clock into another zone', () => {
+  expect(formatClock('21:30')).toMatch(/^(9:30\sPM|21:30)$/i);
+
+  // A formatter made before the journey would still read this instant as 7:05.
+  const hours = jest.spyOn(Date.prototype, 'getHours').mockReturnValue(10);
+  expect(formatMoment(new Date(2027, 0, 2, 7, 5).getTime())).toMatch(/^2 Jan.*, 10:05/);
+  hours.mockRestore();
+});
+
 test('a distance drops its decimal from 10 km', () => {
-  expect([0.44, 9.94, 12.6].map(formatDistance)).toEqual(['0.4 km', '9.9 km', '13 km']);
+  expect([0.44, 9.94, 9.96, 12.6].map(formatDistance)).toEqual([
+    '0.4 km',
+    '9.9 km',
+    '10 km',
+    '13 km',
+  ]);
 });
