@@ -1,6 +1,6 @@
 import { distanceKm, foldText } from '@fee-guide/rules';
 import Fuse from 'fuse.js';
-import { listedAround } from '../database/restaurants.js';
+import { listedAround } from '../database/neighbours.js';
 import { findStreetAddress, sameStreetAddress } from '../gazetteer/addresses.js';
 
 const SAME_SPOT_KM = 0.05;
@@ -34,7 +34,7 @@ export async function possibleDuplicateIds(db, listing) {
 async function atSameAddress(db, listing) {
   const house = findStreetAddress(listing.address)?.house;
   if (!house) return [];
-  // Sifting by house number first spares reading every address in a city centre.
+  // Sifting by house number first spares parsing every address in a city centre.
   const addressDigits = listing.address.match(/[1-9]\d*/g)?.find((run) => house.startsWith(run));
   const around = await listedAround(db, listing, SAME_ADDRESS_KM, { addressDigits });
   return around.filter((other) => sameStreetAddress(listing.address, other.address));

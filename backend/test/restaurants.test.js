@@ -97,6 +97,18 @@ describeOnEachEngine('restaurants', (engine) => {
     );
   });
 
+  for (const [listed, typed] of [
+    ['007 Test St, Testville 19107', '7 Test Street'],
+    ['12 1/2 Test St', 'Unit 3, 12 1/2 Test St'],
+    ['Teststraße 120b', 'Floor 1, Teststrasse 120B'],
+  ]) {
+    it(`takes "${typed}" for the address "${listed}"`, async () => {
+      await list({ name: 'Copper Ladle', address: listed });
+      const listing = { name: 'Copper Ladle', address: typed, ...northBy(900) };
+      assert.deepEqual(await offeredFor(listing), ['Copper Ladle']);
+    });
+  }
+
   it('adds one listing on a double tap', async () => {
     const replies = await Promise.all([add({ name: 'Twice' }), add({ name: 'Twice' })]);
     assert.deepEqual(replies.map((reply) => reply.status).sort(), [201, 409]);
