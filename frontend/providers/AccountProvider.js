@@ -10,7 +10,7 @@ import {
 import { createAccount, createSession, endSession, eraseAccount, fetchUser } from '../api/accounts';
 import { onRequestFailure, setSignedInToken } from '../api/client';
 import { queryClient } from '../api/queryClient';
-import { eraseUserData } from '../storage';
+import { eraseUserData, onChangeElsewhere } from '../storage';
 import { readSignIn, writeSignIn } from '../storage/signIn';
 
 const PRIVATE_QUERIES = ['me', 'moderation'];
@@ -68,12 +68,22 @@ export default function AccountProvider({ children }) {
   useEffect(() => {
     readSignIn().then(adopt);
 
-    return onRequestFailure((error, { token }) => {
-      if (error.code !== 'not_signed_in' || !token || token !== latest.current.token) return;
-      adopt(null);
-      writeSignIn(null);
+    // Browser tabs share one sign-in.
+    return onChangeElsewhere(async () => {
+      const signIn = await readSignIn();
+      if ((signIn?.token ?? null) !== latest.current.token) adopt(signIn);
     });
   }, [adopt]);
+
+  useEffect(
+    () =>
+      onRequestFailure((error, { token }) => {
+        if (error.code !== 'not_signed_in' || !token || token !== latest.current.token) return;
+        adopt(null);
+        writeSignIn(null);
+      }),
+    [adopt],
+  );
 
   const value = useMemo(() => ({ ...account, ...actions }), [account, actions]);
 

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../kit/ConfirmDialog';
+import { undoBrowserBack, useUnloadWarning } from './browserExits';
 
 /** While `active`, asks before the screen is left and its typed text is lost. */
 export default function LeaveGuard({ active }) {
@@ -9,7 +10,11 @@ export default function LeaveGuard({ active }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
 
-  usePreventRemove(active, ({ data }) => setHeldAction(data.action));
+  useUnloadWarning(active);
+  usePreventRemove(active, ({ data: { action } }) => {
+    setHeldAction((held) => held ?? action);
+    undoBrowserBack(action);
+  });
 
   return (
     <ConfirmDialog

@@ -9,3 +9,5 @@ export const type = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+export const openTab = (name) => press(name, 'tab');
