@@ -7,7 +7,7 @@ import { replyWithError } from './http/errorReplies.js';
 import { checkInput } from './http/input.js';
 import { loggerOptions } from './http/logging.js';
 import { describeApi } from './http/openApi.js';
-import { limitRates } from './http/rateLimits.js';
+import { limitActions, limitAllRequests } from './http/rateLimits.js';
 import { shapeReplies } from './http/replies.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { webApp } from './http/webApp.js';
@@ -49,8 +49,11 @@ export function buildApp({ db, settings, gazetteer, startPlace, now = () => new 
 
   app.register(helmet, securityHeaders(settings));
   app.register(compress, { globalDecompression: false });
-  app.register(api, { prefix: '/api', settings, context: { db, now, gazetteer } });
-  app.register(webApp, { webDir: settings.webDir, startPlace });
+  app.register(async (site) => {
+    if (settings.rateLimits) await limitAllRequests(site);
+    site.register(api, { prefix: '/api', settings, context: { db, now, gazetteer } });
+    site.register(webApp, { webDir: settings.webDir, startPlace });
+  });
   return app;
 }
 
@@ -59,6 +62,6 @@ async function api(app, { settings, context }) {
   guardAccess(app, context);
   checkInput(app);
   await describeApi(app);
-  if (settings.rateLimits) await limitRates(app, context);
+  if (settings.rateLimits) limitActions(app, context);
   for (const routes of ROUTES) app.register(routes, context);
 }

@@ -49,44 +49,39 @@ export const RATE_LIMITS = {
   ownerDetails: [[user, 120, HOUR]],
 };
 
-// The counters live in the database, so that they hold across processes and restarts.
-const databaseStore = ({ db, now }) =>
-  class {
-    incr(key, done, windowMs) {
-      const instant = now();
-      countHit(db, digest(key), instant, windowMs).then(
-        ({ hits, resetsAt }) => done(null, { current: hits, ttl: Date.parse(resetsAt) - instant }),
-        done,
-      );
+/** Of any kind, from one address to one process. It leaves room for a carrier's many phones. */
+export const REQUESTS_A_MINUTE = 1200;
+
+const tooMany = (waitMs) =>
+  new Refusal(429, 'rate_limited', 'Too many requests.', { retryAfter: Math.ceil(waitMs / 1000) });
+
+/** Counts every request but the health check. It counts in memory, so a read writes nothing. */
+export async function limitAllRequests(app) {
+  await app.register(rateLimit, { global: false });
+  const count = app.createRateLimit({
+    max: REQUESTS_A_MINUTE,
+    timeWindow: MINUTE,
+    keyGenerator: address,
+  });
+
+  app.addHook('onRequest', async (request) => {
+    if (request.routeOptions.config.unlimited) return;
+    const { isExceeded, ttl } = await count(request);
+    if (isExceeded) throw tooMany(ttl);
+  });
+}
+
+/** These counters live in the database, so that they hold across processes and restarts. */
+export function limitActions(app, { db, now }) {
+  app.addHook('preHandler', async (request) => {
+    const name = request.routeOptions.config.limit;
+    if (!name) return;
+
+    const instant = now();
+    for (const [index, [subject, most, windowMs]] of RATE_LIMITS[name].entries()) {
+      const key = digest(`${name} ${index} ${subject(request)}`);
+      const { hits, resetsAt } = await countHit(db, key, instant, windowMs);
+      if (hits > most) throw tooMany(Date.parse(resetsAt) - instant);
     }
-
-    child() {
-      return this;
-    }
-  };
-
-export async function limitRates(app, context) {
-  await app.register(rateLimit, { global: false, store: databaseStore(context) });
-
-  const limitersOf = (name) =>
-    RATE_LIMITS[name].map(([subject, max, timeWindow], index) =>
-      app.createRateLimit({
-        max,
-        timeWindow,
-        keyGenerator: (request) => `${name} ${index} ${subject(request)}`,
-      }),
-    );
-
-  app.addHook('onRoute', (route) => {
-    if (!route.config?.limit) return;
-    const limiters = limitersOf(route.config.limit);
-
-    route.preHandler = async (request) => {
-      for (const count of limiters) {
-        const { isExceeded, ttlInSeconds: retryAfter } = await count(request);
-        if (isExceeded)
-          throw new Refusal(429, 'rate_limited', 'Too many requests.', { retryAfter });
-      }
-    };
   });
 }

@@ -4,7 +4,7 @@ import { checkHealth } from '../services/health.js';
 
 export default async function metaRoutes(app, context) {
   app.get('/health', {
-    config: { public: true },
+    config: { public: true, unlimited: true },
     schema: { summary: '204 while the database answers', response: NO_CONTENT },
     handler: () => checkHealth(context),
   });

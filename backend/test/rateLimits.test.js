@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
-import { RATE_LIMITS } from '../http/rateLimits.js';
+import { RATE_LIMITS, REQUESTS_A_MINUTE } from '../http/rateLimits.js';
 import { startHousekeeping } from '../services/housekeeping.js';
 import { assertRefused, PASSWORD, startTestApi, suiteApi } from './support/api.js';
 import { readContents } from './support/contents.js';
@@ -94,6 +94,29 @@ describe('the rate limit of', () => {
       assert.equal(countOf(replies, 429), 1);
     });
   }
+});
+
+describe('a flood from one address', () => {
+  const api = suiteApi('sqlite', LIMITED);
+  const get = (url, remoteAddress = '203.0.113.1') => api.app.inject({ url, remoteAddress });
+
+  it('is refused for a minute, but for the health check, and writes nothing', async (t) => {
+    t.mock.timers.enable({ apis: ['Date'] });
+    const before = await readContents(api.db);
+    const replies = await times(REQUESTS_A_MINUTE, () => get('/api/credits'));
+    assert.ok(replies.every((reply) => reply.statusCode === 200));
+
+    for (const url of ['/api/restaurants?lat=40&lng=-75', '/api/me', '/', '/restaurant/1']) {
+      const { statusCode, headers } = await get(url);
+      assert.deepEqual([url, statusCode, headers['retry-after']], [url, 429, '60']);
+    }
+    assert.equal((await get('/api/health')).statusCode, 204);
+    assert.equal((await get('/api/credits', '203.0.113.2')).statusCode, 200);
+    assert.deepEqual(await readContents(api.db), before);
+
+    t.mock.timers.tick(60_000);
+    assert.equal((await get('/api/credits')).statusCode, 200);
+  });
 });
 
 describe('a forwarded address', () => {
