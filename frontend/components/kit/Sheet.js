@@ -6,6 +6,9 @@ import GlyphButton from './GlyphButton';
 import { KeyboardAvoidingView } from './keyboard';
 import PaletteScope from './PaletteScope';
 
+// Left to itself, a modal stays upright on an iPad that is held sideways.
+const ANY_WAY_UP = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /** A panel that rises over the screen. Its children scroll, above a pinned `footer`. */
 export default function Sheet({ visible, title, onClose, footer, children }) {
   const { t } = useTranslation();
@@ -18,6 +21,7 @@ export default function Sheet({ visible, title, onClose, footer, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={ANY_WAY_UP}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -30,6 +34,7 @@ export default function Sheet({ visible, title, onClose, footer, children }) {
             <View
               className="z-10 w-full max-w-page shrink self-center rounded-t-[24px] bg-page sm:mb-6 sm:max-w-[480px] sm:rounded-[24px]"
               style={{ paddingBottom: insets.bottom + 12 }}
+              onAccessibilityEscape={onClose}
             >
               <View className="flex-row items-center py-2 pl-4 pr-2">
                 <AppText variant="figure" level={2} maxFontSizeMultiplier={1.5} className="flex-1">

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { PANEL_SHADOW } from '../../theme/shadow';
 import AppText from './AppText';
+import { KeyboardStickyView } from './keyboard';
 
 const ABOVE_TABS_AND_FOOTERS = 84;
 
@@ -32,13 +33,17 @@ export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   return (
     <View className="pointer-events-none absolute inset-0">
-      <Toast
-        config={TOAST_TYPES}
-        type="app"
-        position="bottom"
-        bottomOffset={bottom + ABOVE_TABS_AND_FOOTERS}
-        swipeable={false}
-      />
+      {/* The toast's own way round the keyboard is for iOS alone, and covers a page's footer. */}
+      <KeyboardStickyView offset={{ opened: bottom }} style={{ flex: 1 }}>
+        <Toast
+          config={TOAST_TYPES}
+          type="app"
+          position="bottom"
+          bottomOffset={bottom + ABOVE_TABS_AND_FOOTERS}
+          avoidKeyboard={false}
+          swipeable={false}
+        />
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -9,6 +9,9 @@ import GlyphButton from '../kit/GlyphButton';
 // Without a zone, JavaScript reads a date and time as the device's own.
 const at = (date, time) => new Date(`${date}T${time}`);
 
+// The inline calendar has a width of its own, whatever room it is given.
+const CENTRED = { alignSelf: 'center' };
+
 /**
  * The platform's calendar: a dialog on Android, and below the field on iOS. `children` draws the
  * field around the button that opens it.
@@ -37,7 +40,13 @@ export default function DatePicker({ date, range, onPick, children }) {
     <>
       {children(<GlyphButton icon="calendar" tone="brand" label={t('date.pick')} onPress={open} />)}
       {inline && (
-        <DateTimePicker {...calendar} display="inline" themeVariant={scheme} accentColor={brand} />
+        <DateTimePicker
+          {...calendar}
+          display="inline"
+          themeVariant={scheme}
+          accentColor={brand}
+          style={CENTRED}
+        />
       )}
     </>
   );
