@@ -2,12 +2,12 @@
 import { Command } from 'commander';
 import backup from './commands/backup.js';
 import copyToPostgres from './commands/copy-to-postgres.js';
+import { explain } from './commands/explain.js';
 import grantModerator from './commands/grant-moderator.js';
 import importAddresses from './commands/import-addresses.js';
 import importRestaurants from './commands/import-restaurants.js';
 import resetPassword from './commands/reset-password.js';
 import serve from './commands/serve.js';
-import { isOutage } from './database/errors.js';
 
 const COMMANDS = [
   serve,
@@ -29,11 +29,4 @@ try {
 } catch (error) {
   console.error(`error: ${explain(error)}`);
   process.exitCode = 1;
-}
-
-function explain(error) {
-  // A failed connection to a host with several addresses has only its parts' messages.
-  const message = error.message || error.errors?.[0].message;
-  if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Set PORT to another.`;
-  return isOutage(error) ? `The database is not available (${message}).` : message;
 }

@@ -10,13 +10,13 @@ async function servePhones() {
   const { readSettings } = await import('../backend/settings.js');
   const { startServer } = await import('../backend/server.js');
   // A phone reaches this computer over the local network, not over loopback.
-  const settings = readSettings({ HOST: '0.0.0.0', LOG_LEVEL: 'warn', ...process.env });
+  const settings = readSettings({ ...process.env, HOST: process.env.HOST || '0.0.0.0' });
   const server = await startServer({ settings });
-  console.log(`The API listens on ${settings.host}, port ${settings.port}.`);
+  console.log(`The API listens on ${settings.host}, port ${server.port}.`);
 
   await runTool(['expo', 'start', ...process.argv.slice(2)], {
     cwd: path.join(ROOT, 'frontend'),
-    env: { ...EXPO_ENV, EXPO_PUBLIC_API_PORT: String(settings.port) },
+    env: { ...EXPO_ENV, EXPO_PUBLIC_API_PORT: String(server.port) },
   }).finally(() => server.stop());
 }
 

@@ -20,18 +20,18 @@ async function importAndReport(importer, file, options) {
 
   const gazetteer = openGazetteer();
   const progress = progressLine(process.stderr);
+  const importInto = (db) =>
+    runImport({ db, gazetteer, now: () => new Date() }, importer, {
+      ...options,
+      file,
+      onProgress: progress.show,
+      onSkip({ line, cause }) {
+        progress.clear();
+        console.log(`Skipped line ${line}: ${cause}`);
+      },
+    });
   try {
-    const result = await withDatabase((db) =>
-      runImport({ db, gazetteer, now: () => new Date() }, importer, {
-        ...options,
-        file,
-        onProgress: progress.show,
-        onSkip({ line, cause }) {
-          progress.clear();
-          console.log(`Skipped line ${line}: ${cause}`);
-        },
-      }),
-    );
+    const result = await withDatabase(importInto, { mayCreate: true });
     progress.clear();
     printSummary(result);
   } finally {

@@ -1,16 +1,11 @@
 import { readSettings } from '../settings.js';
 
-/** Runs `work(db, settings)` on the migrated database, and closes it afterwards. */
-export async function withDatabase(work) {
+/** Runs `work(db)` on the migrated database. A missing SQLite file is made only with `mayCreate`. */
+export async function withDatabase(work, { mayCreate = false } = {}) {
   const settings = readSettings();
-  const { openDatabase } = await import('../database/connection.js');
-  const { migrate } = await import('../database/migrate.js');
+  const { existingSqliteFile } = await import('../database/embeddedFile.js');
+  const { withMigratedDatabase } = await import('../database/migrate.js');
 
-  const db = openDatabase(settings);
-  try {
-    await migrate(db);
-    return await work(db, settings);
-  } finally {
-    await db.destroy();
-  }
+  if (!mayCreate && !settings.databaseUrl) existingSqliteFile(settings.dataDir);
+  return withMigratedDatabase(settings, work);
 }

@@ -16,9 +16,11 @@ export async function writeBackup(dataDir, file) {
     await writeSnapshot(source, partial);
     checkIntegrity(partial);
     await rename(partial, file);
+  } catch (error) {
+    if (existsSync(partial)) await rm(partial);
+    throw error.syscall ? new Error(`Cannot write the file "${file}" (${error.code}).`) : error;
   } finally {
     source.close();
-    await rm(partial, { force: true });
   }
 }
 

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import Database from 'better-sqlite3';
@@ -22,10 +22,13 @@ export const sqliteFile = (dataDir) => path.join(dataDir, 'fee-guide.sqlite');
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
-/** PostgreSQL when `databaseUrl` is set, else the SQLite file in `dataDir`. Close with `destroy()`. */
-export function openDatabase({ databaseUrl, dataDir }) {
+/**
+ * PostgreSQL when `databaseUrl` is set, else the SQLite file in `dataDir`. Close with `destroy()`.
+ * With `answerWithinMs`, a query that PostgreSQL leaves unanswered for so long fails as an outage.
+ */
+export function openDatabase({ databaseUrl, dataDir }, { answerWithinMs } = {}) {
   return new Kysely({
-    dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir),
+    dialect: databaseUrl ? postgresDialect(databaseUrl, answerWithinMs) : sqliteDialect(dataDir),
   });
 }
 
@@ -50,7 +53,10 @@ function sqliteDialect(dataDir) {
 
 async function openSqlite(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Database(sqliteFile(dataDir), { timeout: SQLITE_LOCK_WAIT_MS });
+  const file = sqliteFile(dataDir);
+  // It holds emails and phone numbers, and SQLite would let every user of the machine read it.
+  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
+  const database = new Database(file, { timeout: SQLITE_LOCK_WAIT_MS });
   await switchToWal(database);
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -90,13 +96,16 @@ function keepingStatements(database) {
   };
 }
 
-function postgresDialect(connectionString) {
+function postgresDialect(connectionString, answerWithinMs) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
+  // Before a silent host is given up, a live one cancels its statement and an idle connection closes.
+  const soonerMs = answerWithinMs && Math.round((answerWithinMs * 2) / 3);
   const pool = new pg.Pool({
+    ...(soonerMs && { statement_timeout: soonerMs, idleTimeoutMillis: soonerMs }),
     connectionString,
     types,
-    connectionTimeoutMillis: POSTGRES_CONNECT_WAIT_MS,
+    connectionTimeoutMillis: answerWithinMs ?? POSTGRES_CONNECT_WAIT_MS,
     keepAlive: true,
     // Frees the locks of a process that has frozen, or whose machine has gone without a word.
     idle_in_transaction_session_timeout: POSTGRES_ABANDONED_MS,
@@ -107,6 +116,12 @@ function postgresDialect(connectionString) {
   const ignore = () => {};
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
+  if (answerWithinMs) pool.on('connect', (client) => dropWhenSilent(client, answerWithinMs));
 
   return new PostgresDialect({ pool });
+}
+
+// pg's own `query_timeout` would hand the connection on with its query or transaction still open.
+function dropWhenSilent({ connection: { stream } }, silenceMs) {
+  stream.setTimeout(silenceMs, () => stream.destroy());
 }

@@ -1,7 +1,7 @@
-// PostgreSQL's classes 08 (connection), 53 (out of resources) and 57P (shutting down or starting),
-// then the socket's errors, then SQLite's.
+// PostgreSQL's classes 08 (connection), 53 (out of resources) and 57 (timed out, shutting down or
+// starting), and its deadlock, which an import can cause. Then the socket's errors, then SQLite's.
 const OUTAGE_CODE =
-  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|FULL|IOERR))/;
+  /^(08|53|57|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|FULL|IOERR))/;
 
 // The errors that `pg` raises itself carry no code.
 const OUTAGE_MESSAGE =

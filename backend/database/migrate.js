@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
-import { inTransaction, isPostgres } from './connection.js';
+import { inTransaction, isPostgres, openDatabase } from './connection.js';
 
 const MIGRATIONS_FOLDER = new URL('./migrations/', import.meta.url);
 const MIGRATION_LOCK = 461_053_901;
@@ -24,7 +24,10 @@ export async function migrate(db, migrations) {
   const known = migrations ?? (await loadMigrations());
 
   await inTransaction(db, async (trx) => {
-    if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    if (isPostgres(trx)) {
+      await checkEncoding(trx);
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    }
 
     const applied = await appliedNames(trx);
     const unknown = applied.find((name) => !known.some((migration) => migration.name === name));
@@ -39,6 +42,25 @@ export async function migrate(db, migrations) {
       await trx.insertInto('migrations').values({ name }).execute();
     }
   });
+}
+
+/** Runs `work(db)` on the migrated database that `settings` name, and closes it afterwards. */
+export async function withMigratedDatabase(settings, work = () => {}) {
+  const db = openDatabase(settings);
+  try {
+    await migrate(db);
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
+// SQL_ASCII stores any bytes. Another encoding would fail on the first name that it cannot hold.
+async function checkEncoding(trx) {
+  const [{ server_encoding: encoding }] = (await sql`show server_encoding`.execute(trx)).rows;
+  if (!['UTF8', 'SQL_ASCII'].includes(encoding)) {
+    throw new Error(`The PostgreSQL database is in ${encoding}. Create one with --encoding=UTF8.`);
+  }
 }
 
 async function appliedNames(trx) {

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
+import { existsSync, statSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { describe, it } from 'node:test';
+import { sqliteFile } from '../database/connection.js';
 import { PASSWORD, suiteApi } from './support/api.js';
-import { describeOnEachEngine } from './support/engines.js';
+import { createStorage, describeOnEachEngine, skipWithoutPostgres } from './support/engines.js';
+import { storageFor } from './support/faults.js';
 import { runCli } from './support/serverProcess.js';
 
 function assertFailsInOneLine({ code, stdout, stderr }, pattern) {
@@ -52,5 +57,44 @@ describe('serve fails in one line', () => {
       await runCli(['serve'], { ...api.env, HOST: '127.0.0.1', PORT: port }),
       /in use.*Set PORT/,
     );
+  });
+
+  it('on an address that cannot be bound', async () => {
+    const env = { ...api.env, HOST: 'fe80::1', PORT: '0' };
+    assertFailsInOneLine(await runCli(['serve'], env), /Cannot listen.*Check HOST/);
+  });
+
+  it('on a file that is no database', async (t) => {
+    const env = await storageFor(t, 'sqlite');
+    await writeFile(sqliteFile(env.DATA_DIR), 'These are not the pages of a database.');
+    assertFailsInOneLine(await runCli(['serve'], env), /not a database.*Check DATA_DIR/);
+  });
+
+  it('on a password that breaks the URL, without showing it', async () => {
+    const result = await runCli(['serve'], { DATABASE_URL: 'postgres://me:se#cret@127.0.0.1/db' });
+    assertFailsInOneLine(result, /URL cannot be read/);
+    assert.doesNotMatch(result.stderr, /cret/);
+  });
+
+  it('on a database that cannot hold every name', { skip: skipWithoutPostgres }, async (t) => {
+    const { env, remove } = await createStorage('postgres', "encoding 'LATIN1' template template0");
+    t.after(remove);
+    assertFailsInOneLine(await runCli(['serve'], { ...env, PORT: '0' }), /LATIN1.*UTF8/);
+  });
+});
+
+describe('the embedded database', () => {
+  const api = suiteApi('sqlite');
+
+  it('is not made by an account command that runs in the wrong folder', async () => {
+    const env = { ...api.env, DATA_DIR: path.join(api.env.DATA_DIR, 'elsewhere') };
+    const result = await runCli(['grant-moderator', 'diner1@example.com'], env);
+    assertFailsInOneLine(result, /no database at .*elsewhere.*Check DATA_DIR/);
+    assert.equal(existsSync(env.DATA_DIR), false);
+  });
+
+  it('can be read only by its owner', { skip: process.platform === 'win32' }, () => {
+    const file = sqliteFile(api.env.DATA_DIR);
+    for (const part of [file, `${file}-wal`]) assert.equal(statSync(part).mode & 0o777, 0o600);
   });
 });

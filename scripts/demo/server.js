@@ -1,22 +1,11 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { openDatabase } from '../../backend/database/connection.js';
-import { migrate } from '../../backend/database/migrate.js';
+import { withMigratedDatabase } from '../../backend/database/migrate.js';
 import { startServer } from '../../backend/server.js';
 import { readSettings } from '../../backend/settings.js';
 import { CITY } from './restaurants.js';
 import { seedDemo } from './seed.js';
-
-async function fillDatabase(settings, present) {
-  const db = openDatabase(settings);
-  try {
-    await migrate(db);
-    return await seedDemo(db, present);
-  } finally {
-    await db.destroy();
-  }
-}
 
 /**
  * Serves the demo from a new temporary database, whatever `env` says of databases. Gives `url`,
@@ -27,7 +16,7 @@ export async function startDemo({ env = process.env, now = () => new Date() } = 
   const removeFolder = () => rm(folder, { recursive: true, force: true });
   try {
     const settings = readSettings({ ...env, DATA_DIR: folder, DATABASE_URL: '' });
-    const seeded = await fillDatabase(settings, now());
+    const seeded = await withMigratedDatabase(settings, (db) => seedDemo(db, now()));
     const server = await startServer({ settings, startPlace: CITY, now });
     return { ...seeded, url: server.url, stop: () => server.stop().finally(removeFolder) };
   } catch (error) {

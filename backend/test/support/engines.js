@@ -19,7 +19,7 @@ export function describeOnEachEngine(name, suite) {
 }
 
 /** An empty database without tables: the `env` that names it, and `remove()`. */
-export async function createStorage(engine) {
+export async function createStorage(engine, postgresOptions = '') {
   if (engine === 'sqlite') {
     const folder = await mkdtemp(path.join(tmpdir(), 'fee-guide-'));
     return {
@@ -28,7 +28,7 @@ export async function createStorage(engine) {
     };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} ${postgresOptions}`);
   return {
     env: { DATABASE_URL: new URL(name, POSTGRES_URL).href },
     remove: () => administer(`drop database ${name} with (force)`),
