@@ -35,7 +35,9 @@ async function atSameAddress(db, listing) {
   const house = findStreetAddress(listing.address)?.house;
   if (!house) return [];
   // Sifting by house number first spares parsing every address in a city centre.
-  const addressDigits = listing.address.match(/[1-9]\d*/g)?.find((run) => house.startsWith(run));
+  const [addressDigits] = (listing.address.match(/[1-9]\d*/g) ?? [])
+    .filter((digits) => house.startsWith(digits))
+    .sort((a, b) => b.length - a.length);
   const around = await listedAround(db, listing, SAME_ADDRESS_KM, { addressDigits });
   return around.filter((other) => sameStreetAddress(listing.address, other.address));
 }
