@@ -5,6 +5,10 @@ import globals from 'globals';
 const barImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const zone = (target, from, message) => ({ target, from, message });
 
+// Jest and Chromium have these, so only this list would notice.
+const MISSING_ON_PHONES = `toSorted groupBy withResolvers fromAsync difference isSubsetOf
+  RelativeTimeFormat ListFormat PluralRules Segmenter formatToParts`.split(/\s+/);
+
 export default defineConfig([
   globalIgnores(['build', 'data', 'test-results', 'frontend/{.expo,android,ios}']),
   expo,
@@ -28,9 +32,9 @@ export default defineConfig([
             zone('backend/services', 'backend/routes', 'Services know no HTTP.'),
             zone('backend/routes', 'backend/database', 'Routes call services.'),
             zone(
-              ['app', 'components', 'providers', 'storage', 'utils'].map((f) => `frontend/${f}`),
-              'frontend/api/standIn',
-              'The stand-in is for tests.',
+              ['api', 'queue', 'storage', 'theme', 'utils'].map((folder) => `frontend/${folder}`),
+              ['frontend/app', 'frontend/components'],
+              'Screens use these, and not the other way round.',
             ),
           ],
         },
@@ -49,6 +53,17 @@ export default defineConfig([
   {
     files: ['frontend/test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ['{frontend,rules}/**'],
+    ignores: ['*/test/**'],
+    rules: {
+      ...barImports({ group: ['**/standIn'], message: 'The stand-in is for tests.' }),
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_ON_PHONES.map((property) => ({ property, message: 'Hermes lacks it.' })),
+      ],
+    },
   },
   {
     files: ['rules/**'],

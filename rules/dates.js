@@ -1,7 +1,7 @@
 // A date is a 'YYYY-MM-DD' string, so dates order as text.
 
 const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const utcDate = (instant) => new Date(instant).toISOString().slice(0, 10);
 

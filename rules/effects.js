@@ -2,7 +2,7 @@ import { findWinner, TOLERANCE } from './consensus.js';
 import { contradicts, feeOf } from './fees.js';
 import { FEE_TYPES } from './feeTypes.js';
 import { gapBetween } from './hundredths.js';
-import { isExpired, liveReports, votesFor } from './votes.js';
+import { liveReports, reportStanding, votesFor } from './votes.js';
 
 /** All that a report can do to a fee, in the order that a diner is told. */
 export const REPORT_EFFECTS = [
@@ -22,13 +22,13 @@ export const REPORT_EFFECTS = [
  */
 export function reportEffects({ reports, ownerFees = [], ownerId = null, today }, reportId) {
   const report = reports.find(({ id }) => id === reportId);
+  const standing = reportStanding(report, { ownListing: report.userId === ownerId, today });
   const live = liveReports({ reports, ownerId, today });
   const others = live.filter((entry) => entry.report !== report);
 
   function effectOn({ type, mode, field }) {
     if (report.status !== 'active') return 'inactive';
-    if (report.userId === ownerId) return 'own_listing';
-    if (isExpired(report.visitDate, today)) return 'expired';
+    if (standing !== 'counting') return standing;
 
     const votes = votesFor(live, field);
     const vote = votes.find((candidate) => candidate.report === report);

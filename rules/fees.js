@@ -1,8 +1,8 @@
 import { FEE_TYPES, SERVICE_DETAILS } from './feeTypes.js';
 import { gapBetween, sumAmounts } from './hundredths.js';
 
-/** Diners contradict an owner when they differ by more than one point or currency unit. */
-const OWNER_TOLERANCE = 100;
+/** In hundredths: diners contradict an owner by more than one point or currency unit. */
+export const OWNER_TOLERANCE = 100;
 
 export const BLANK_FEE = {
   partyMin: null,

@@ -1,5 +1,6 @@
 export { currencyDecimals, parseAmount } from './amounts.js';
 export { assessRestaurant } from './assess.js';
+export { reapplyTimeOf } from './claims.js';
 export { NEWCOMERS_TO_CHANGE, SMALLEST_GROUP, TOLERANCE } from './consensus.js';
 export {
   addDays,
@@ -15,7 +16,7 @@ export {
 export { REPORT_EFFECTS, reportEffects } from './effects.js';
 export { estimateBill } from './estimate.js';
 export { RECENT_DAYS } from './evidence.js';
-export { feeOf, isVerifiedNone, mergeFees, tipRange } from './fees.js';
+export { feeOf, isVerifiedNone, mergeFees, OWNER_TOLERANCE, tipRange } from './fees.js';
 export { CHARGE_TYPES, FEE_TYPES, SERVICE_DETAILS, SERVICE_KINDS } from './feeTypes.js';
 export { distanceKm, EARTH_RADIUS_KM, toRadians } from './geo.js';
 export { hoursOn, minuteOfWeek, openSpans, openStatus, parseClockTime } from './hours.js';
@@ -41,6 +42,7 @@ export {
 } from './schemas/report.js';
 export { listingChangesSchema, newRestaurantSchema } from './schemas/restaurant.js';
 export { scoreFees, SCORING, SHIELD_BANDS, shieldFor, SHIELDS } from './score.js';
+export { SEARCH } from './search.js';
 export { likelySlips } from './slips.js';
 export { foldText } from './text.js';
-export { isExpired, LIVE_DAYS } from './votes.js';
+export { isExpired, LIVE_DAYS, reportStanding } from './votes.js';

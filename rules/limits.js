@@ -19,4 +19,5 @@ export const LIMITS = {
   ownerOtherFees: 10,
   spansPerDay: 6,
   compared: 3,
+  reapplyDays: 7,
 };

@@ -6,6 +6,13 @@ export const SETTLED_ACCOUNT_DAYS = 7;
 
 export const isExpired = (visitDate, today) => daysBetween(visitDate, today) > LIVE_DAYS;
 
+/** Whether a report counts today, or the reason why not. */
+export function reportStanding({ status, visitDate }, { ownListing, today }) {
+  if (status !== 'active') return status;
+  if (ownListing) return 'own_listing';
+  return isExpired(visitDate, today) ? 'expired' : 'counting';
+}
+
 const earlier = (a, b) => (a < b ? a : b);
 
 /**

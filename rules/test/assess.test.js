@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { addDays, feeOf, reportEffects, tipRange } from '../index.js';
+import { addDays, feeOf, reportEffects, reportStanding, tipRange } from '../index.js';
 import { assess, daysAgo, ownerFee, range, report, service, TODAY } from './support.js';
 
 const twice = (fields) => [report(fields), report(fields)];
@@ -70,6 +70,14 @@ describe('evidence', () => {
     assert.deepEqual([unverified[0].reportCount, fees[0].reportCount], [1, 0]);
   });
 
+  it('gives a party size with an unverified gratuity only', () => {
+    const { unverified } = assess([service(4, 0, { largePartyPct: 18, largePartyMin: 6 })]);
+    assert.deepEqual(
+      unverified.map(({ partyMin }) => partyMin),
+      [null, 6],
+    );
+  });
+
   it('goes stale when dissent stops being recent', () => {
     const votes = [...range(1, 3).map(() => service(5)), service(20), service(20, 30)];
     assert.equal(assess(votes).staleOn, addDays(TODAY, 1));
@@ -115,6 +123,15 @@ describe('evidence', () => {
   });
 });
 
+it('a report that does not count gives one reason: its status, then ownership, then age', () => {
+  const standing = (status, ownListing, age) =>
+    reportStanding({ status, visitDate: daysAgo(age) }, { ownListing, today: TODAY });
+  assert.equal(standing('hidden', true, 181), 'hidden');
+  assert.equal(standing('active', true, 181), 'own_listing');
+  assert.equal(standing('active', false, 181), 'expired');
+  assert.equal(standing('active', false, 180), 'counting');
+});
+
 describe('what a report did', () => {
   const mine = { userId: 'me' };
   const newcomers = range(1, 3).map((age) => service(20, age));
@@ -129,6 +146,7 @@ describe('what a report did', () => {
     ['confirmed', service(4), [service(4), service(4)]],
     ['confirmed', service(4, 0, mine), [service(4, 3, mine), service(4)]],
     ['confirmed', service(4.5), [service(4), service(4)]],
+    ['confirmed', service(5), [service(3.5, 3), service(4, 2), service(4.5, 1)]],
     ['confirmed', service(5), [], { ownerFees }],
     ['differs', service(9), [service(4), service(4)]],
     ['differs', service(9), [service(9)], { ownerFees }],

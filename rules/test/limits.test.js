@@ -8,7 +8,10 @@ import {
   listingChangesSchema,
   newRestaurantSchema,
   ownerDetailsSchema,
+  passwordResetSchema,
+  reapplyTimeOf,
   reportSchema,
+  signInSchema,
   signUpSchema,
 } from '../index.js';
 
@@ -36,6 +39,12 @@ const EDGES = [
       ['displayName', letters(60), letters(61)],
       ['email', emailOf(254), emailOf(255)],
     ],
+  ],
+  [signInSchema, { email: emailOf(20) }, [['password', 'x', '']]],
+  [
+    passwordResetSchema,
+    { email: emailOf(20), password: letters(8) },
+    [['code', letters(64), letters(65)]],
   ],
   [
     newRestaurantSchema,
@@ -105,3 +114,9 @@ for (const [field, from, to] of [
     assert.deepEqual([from - 0.01, from, to, to + 0.01].map(asks), [true, false, false, true]);
   });
 }
+
+it('only a rejected claim has a wait, of 7 days', () => {
+  const reviewedAt = '2027-01-06T10:30:00.000Z';
+  assert.equal(reapplyTimeOf({ status: 'rejected', reviewedAt }), '2027-01-13T10:30:00.000Z');
+  assert.equal(reapplyTimeOf({ status: 'approved', reviewedAt }), null);
+});
