@@ -1,42 +1,39 @@
 // For the few queries that take longer to build and plan than to run. They are plain SQL with
-// `@name` for each value, and each distinct text is compiled and planned only once.
+// `@name` for each value, and each distinct text is planned only once.
 
 import { hash } from 'node:crypto';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { isPostgres } from './connection.js';
 
-const PLACEHOLDER = /@(\w+)/;
+const PLACEHOLDER = /@(\w+)/g;
 
-const statementsByDatabase = new WeakMap();
+const postgresStatements = new Map();
 
-function fillIn(text, valueOf) {
+/** Such SQL as a part of a Kysely query. */
+export function withValues(text, values) {
   const parts = text.split(PLACEHOLDER);
   const between = parts.filter((_, index) => index % 2 === 0);
   const names = parts.filter((_, index) => index % 2 === 1);
-  return sql(between, ...names.map(valueOf));
+  return sql(between, ...names.map((name) => values[name]));
 }
-
-/** Such SQL as a part of a Kysely query. */
-export const withValues = (text, values) => fillIn(text, (name) => values[name]);
 
 /** Gives the rows. Nothing is ever evicted, so `text` must come from a small fixed set. */
 export async function runPrepared(db, text, values) {
-  const { compiled, name } = statementFor(db, text);
-  const { rows } = await db.executeQuery({
-    ...compiled,
-    // Kysely hands this to `pg` as it is, and `pg` prepares a query that has a name.
-    sql: isPostgres(db) ? { name, text: compiled.sql } : compiled.sql,
-    parameters: compiled.parameters.map((placeholder) => values[placeholder]),
-  });
+  // Kysely hands `sql` and `parameters` to the driver as they are. SQLite's takes named values.
+  const forDriver = isPostgres(db) ? forPostgres(text, values) : { parameters: values };
+  const { rows } = await db.executeQuery({ ...CompiledQuery.raw(text), ...forDriver });
   return rows;
 }
 
-function statementFor(db, text) {
-  if (!statementsByDatabase.has(db)) statementsByDatabase.set(db, new Map());
-  const statements = statementsByDatabase.get(db);
-  if (!statements.has(text)) {
-    const compiled = fillIn(text, (placeholder) => placeholder).compile(db);
-    statements.set(text, { compiled, name: hash('sha1', text) });
-  }
-  return statements.get(text);
+function forPostgres(text, values) {
+  if (!postgresStatements.has(text)) postgresStatements.set(text, withNumberedValues(text));
+  const { statement, names } = postgresStatements.get(text);
+  return { sql: statement, parameters: names.map((name) => values[name]) };
+}
+
+/** `pg` prepares a statement that has a name. A value is sent once, however often it is used. */
+function withNumberedValues(text) {
+  const names = [...new Set(Array.from(text.matchAll(PLACEHOLDER), ([, name]) => name))];
+  const numbered = text.replace(PLACEHOLDER, (_, name) => `$${names.indexOf(name) + 1}`);
+  return { statement: { name: hash('sha1', text), text: numbered }, names };
 }

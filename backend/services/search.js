@@ -1,4 +1,4 @@
-import { distanceKm, openStatus, utcDate } from '@fee-guide/rules';
+import { distanceKm, openStatus } from '@fee-guide/rules';
 import { findRestaurants, isStale, toSummary } from '../database/restaurants.js';
 import { filtersByScore } from '../database/search/filters.js';
 import { findNearby, sortKeyOf } from '../database/search/nearby.js';
@@ -24,7 +24,7 @@ export async function searchRestaurants({ db, now }, { cursor, limit, ...search 
 export async function findRows(db, search, page, instant) {
   if (search.sort === 'score' || filtersByScore(search)) {
     // Any outdated restaurant of the area might belong on the page.
-    await refreshStale(db, await findStaleInArea(db, search, utcDate(instant)), instant);
+    await refreshStale(db, await findStaleInArea(db, search, instant), instant);
   }
   return search.openAt ? findOpen(db, search, page) : findNearby(db, search, page);
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, it } from 'node:test';
+import { inTransaction } from '../database/connection.js';
+import { recomputeRestaurant } from '../services/recompute.js';
 import { PHILADELPHIA, startTestApi } from './support/api.js';
 import { describeOnEachEngine } from './support/engines.js';
 
@@ -38,6 +40,27 @@ describeOnEachEngine('the calendar, under a running server', (engine) => {
       assert.deepEqual(await summary(), [null, 'none', 0]);
     });
   }
+
+  const greenOnes = async () =>
+    (await get(`/restaurants?${new URLSearchParams({ ...PHILADELPHIA, shields: 'green' })}`)).items;
+
+  it('takes a restaurant out of a filter at midnight, after searches all day', async () => {
+    api.clock.set(LAST_MOMENT_OF_DAY_180);
+    for (let searches = 0; searches < 2; searches += 1) assert.equal((await greenOnes()).length, 1);
+    api.clock.set(FIRST_MOMENT_OF_DAY_181);
+    assert.deepEqual(await greenOnes(), []);
+  });
+
+  it("filters rightly when a write that read yesterday's date lands after midnight", async () => {
+    api.clock.set(FIRST_MOMENT_OF_DAY_181);
+    await greenOnes();
+    assert.deepEqual(await greenOnes(), []);
+
+    await inTransaction(api.db, (trx) =>
+      recomputeRestaurant(trx, restaurant.id, new Date(LAST_MOMENT_OF_DAY_180)),
+    );
+    assert.deepEqual(await greenOnes(), []);
+  });
 
   it('is right for ten readers at once after a year without a request', async () => {
     api.clock.advance({ days: 365 });

@@ -5,11 +5,10 @@ import { CHORD, chordToKm, circleValues, coverOfBoxes, coverOfCells, IN_CIRCLE }
 import { filterOf, filtersByScore } from './filters.js';
 import { boxesAround, cellsIn } from './grid.js';
 
-/** What each sort orders by, and a key that comes before every row's. */
-const SORTS = {
-  distance: { keys: ['chord', 'id'], start: [-1, ''] },
-  score: { keys: ['scoreRank', 'nameKey', 'id'], start: [-1, '', ''] },
-  name: { keys: ['nameKey', 'id'], start: ['', ''] },
+const SORT_KEYS = {
+  distance: ['chord', 'id'],
+  score: ['scoreRank', 'nameKey', 'id'],
+  name: ['nameKey', 'id'],
 };
 
 const FIRST_RING_KM = 0.6;
@@ -23,12 +22,14 @@ const SMALL_RADIUS_KM = 1;
 const MOST_CELLS = 24;
 
 const quoted = (column) => `"${column}"`;
+const valueOf = (key) => (key === 'chord' ? CHORD : quoted(key));
+const pastKey = (keys) => `(${keys.map(valueOf)}) > (${keys.map((_, index) => `@after${index}`)})`;
 const ROW_COLUMNS = SUMMARY_COLUMNS.filter((column) => column !== 'id').map(quoted);
 
-export const sortKeyOf = (row, sort) => SORTS[sort].keys.map((key) => row[key]);
+export const sortKeyOf = (row, sort) => SORT_KEYS[sort].map((key) => row[key]);
 
 /** Up to `count` rows of a search in its order, from just past the sort key `after`. */
-export function findNearby(db, search, { after = SORTS[search.sort].start, count }) {
+export function findNearby(db, search, { after, count }) {
   if (search.sort === 'distance') return findInWideningRings(db, search, { after, count });
 
   const boxes = boxesAround(search, search.radiusKm);
@@ -42,7 +43,7 @@ export function findNearby(db, search, { after = SORTS[search.sort].start, count
 
 async function findInWideningRings(db, search, { after, count }) {
   const rows = [];
-  const startKm = chordToKm(Math.max(0, after[0]));
+  const startKm = after ? chordToKm(Math.max(0, after[0])) : 0;
   const isFiltered = filtersByScore(search) || search.q;
   for (let ringKm = isFiltered ? FIRST_FILTERED_RING_KM : FIRST_RING_KM; ; ringKm *= WIDENING) {
     // A ring has the same area on every page, however far out the page starts.
@@ -60,12 +61,14 @@ async function findInWideningRings(db, search, { after, count }) {
 
 function findInCover(db, search, cover, { after, count }) {
   const filter = filterOf(search);
-  const text = pageSql(db, SORTS[search.sort].keys, cover.conditions, filter.condition);
+  const keys = SORT_KEYS[search.sort];
+  const conditions = [filter.condition, IN_CIRCLE, ...(after ? [pastKey(keys)] : [])];
+  const text = pageSql(db, keys, cover.conditions, conditions.join(' and '));
   return runPrepared(db, text, {
     ...filter.values,
     ...cover.values,
     ...circleValues(search, search.radiusKm),
-    ...Object.fromEntries(after.map((value, index) => [`after${index}`, value])),
+    ...Object.fromEntries((after ?? []).map((value, index) => [`after${index}`, value])),
     count,
   });
 }
@@ -74,7 +77,6 @@ function findInCover(db, search, cover, { after, count }) {
 function pageSql(db, keys, stretches, filter) {
   // SQLite's indexes carry the row's own number, which spares a look-up by id.
   const rowKey = isPostgres(db) ? 'id' : 'rowid';
-  const valueOf = (key) => (key === 'chord' ? CHORD : quoted(key));
   const selected = [...new Set([...keys, rowKey])].map(
     (key) => `${valueOf(key)} as ${quoted(key)}`,
   );
@@ -86,8 +88,7 @@ function pageSql(db, keys, stretches, filter) {
     (stretch) => `
       select * from (
         select ${selected} from restaurants
-        where ${stretch} and ${filter} and ${IN_CIRCLE}
-          and (${keys.map(valueOf)}) > (${keys.map((_, index) => `@after${index}`)})
+        where ${stretch} and ${filter}
         ${firstRows}
       ) as stretch`,
   );
