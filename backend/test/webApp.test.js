@@ -1,23 +1,22 @@
 import assert from 'node:assert/strict';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { after, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import { makeScratch } from '../../scripts/support/scratch.js';
 import { startTestApi, suiteApi } from './support/api.js';
 
 const PAGE = '<html><head><title>Guide</title></head><body></body></html>';
 const BUNDLE = 'console.log("app");\n'.repeat(500);
 const BUNDLE_PATH = '/_expo/static/js/web/entry-0123abcd.js';
 
-const folder = await mkdtemp(path.join(tmpdir(), 'fee-guide-web-'));
+const { folder } = makeScratch('web');
 const WEB_DIR = path.join(folder, 'web');
 await mkdir(path.dirname(WEB_DIR + BUNDLE_PATH), { recursive: true });
 await writeFile(WEB_DIR + BUNDLE_PATH, BUNDLE);
 await writeFile(`${WEB_DIR}/index.html`, PAGE);
 await writeFile(`${WEB_DIR}/favicon.ico`, 'icon');
 await writeFile(`${folder}/outside.txt`, 'private');
-after(() => rm(folder, { recursive: true }));
 
 async function homePageWith(t, { env, startPlace }) {
   const api = await startTestApi('sqlite', { env: { WEB_DIR, ...env }, startPlace });

@@ -1,9 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { withMigratedDatabase } from '../../backend/database/migrate.js';
 import { startServer } from '../../backend/server.js';
 import { readSettings } from '../../backend/settings.js';
+import { makeScratch } from '../support/scratch.js';
 import { CITY } from './restaurants.js';
 import { seedDemo } from './seed.js';
 
@@ -12,15 +10,9 @@ import { seedDemo } from './seed.js';
  * `accounts`, `restaurantIds`, and `stop()`, which deletes the database.
  */
 export async function startDemo({ env = process.env, now = () => new Date() } = {}) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'fee-guide-demo-'));
-  const removeFolder = () => rm(folder, { recursive: true, force: true });
-  try {
-    const settings = readSettings({ ...env, DATA_DIR: folder, DATABASE_URL: '' });
-    const seeded = await withMigratedDatabase(settings, (db) => seedDemo(db, now()));
-    const server = await startServer({ settings, startPlace: CITY, now });
-    return { ...seeded, url: server.url, stop: () => server.stop().finally(removeFolder) };
-  } catch (error) {
-    await removeFolder();
-    throw error;
-  }
+  const { folder, remove } = makeScratch('demo');
+  const settings = readSettings({ ...env, DATA_DIR: folder, DATABASE_URL: '' });
+  const seeded = await withMigratedDatabase(settings, (db) => seedDemo(db, now()));
+  const server = await startServer({ settings, startPlace: CITY, now });
+  return { ...seeded, url: server.url, stop: () => server.stop().finally(remove) };
 }

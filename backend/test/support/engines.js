@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { describe } from 'node:test';
 import pg from 'pg';
+import { makeScratch } from '../../../scripts/support/scratch.js';
 import { openDatabase } from '../../database/connection.js';
 import { migrate } from '../../database/migrate.js';
 import { readSettings } from '../../settings.js';
@@ -21,11 +19,8 @@ export function describeOnEachEngine(name, suite) {
 /** An empty database without tables: the `env` that names it, and `remove()`. */
 export async function createStorage(engine, postgresOptions = '') {
   if (engine === 'sqlite') {
-    const folder = await mkdtemp(path.join(tmpdir(), 'fee-guide-'));
-    return {
-      env: { DATA_DIR: folder, DATABASE_URL: '' },
-      remove: () => rm(folder, { recursive: true, force: true }),
-    };
+    const { folder, remove } = makeScratch('test');
+    return { env: { DATA_DIR: folder, DATABASE_URL: '' }, remove };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name} ${postgresOptions}`);

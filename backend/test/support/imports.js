@@ -1,6 +1,6 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { makeScratch } from '../../../scripts/support/scratch.js';
 import { addressImporter } from '../../importers/addresses.js';
 import { restaurantImporter } from '../../importers/restaurants.js';
 import { runImport } from '../../importers/run.js';
@@ -22,8 +22,8 @@ export const featureCollection = (...features) =>
 /** A test API on an empty database, with ways to import text or bytes. It ends with test `t`. */
 export async function importingApi(t, engine = 'sqlite') {
   const api = await startTestApi(engine);
-  const folder = await mkdtemp(path.join(tmpdir(), 'fee-guide-import-'));
-  t.after(() => Promise.all([api.close(), rm(folder, { recursive: true })]));
+  const { folder, remove } = makeScratch('import');
+  t.after(() => api.close().finally(remove));
 
   let files = 0;
   async function fileOf(content) {

@@ -1,11 +1,11 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { atLatestOnExit, makeScratch } from '../../../scripts/support/scratch.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -23,15 +23,18 @@ export function findPostgres() {
 /** A throwaway cluster on a free loopback port. `restart(whileDown)` runs the callback in between. */
 export async function startPostgres() {
   const programs = findPostgres();
-  const folder = await mkdtemp(path.join(tmpdir(), 'fee-guide-postgres-'));
+  const { folder, remove } = makeScratch('postgres');
   const account = unprivilegedAccount();
   if (account) await chown(folder, account.uid, account.gid);
 
-  const run = (program, ...args) =>
-    promisify(execFile)(path.join(programs, program), ['-D', folder, ...args], {
-      cwd: folder,
-      ...account,
-    });
+  const command = (program, ...args) => [
+    path.join(programs, program),
+    ['-D', folder, ...args],
+    { cwd: folder, ...account },
+  ];
+  const run = (...words) => promisify(execFile)(...command(...words));
+  // The server leaves our process group, so a Ctrl-C does not reach it.
+  const halt = atLatestOnExit(() => spawnSync(...command('pg_ctl', 'stop', '--mode=immediate')));
   const port = await freePort();
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300`;
   const start = () =>
@@ -58,8 +61,8 @@ export async function startPostgres() {
       }
     },
     async stop() {
-      await run('pg_ctl', 'stop', '--wait', '--mode=immediate');
-      await rm(folder, { recursive: true, force: true });
+      halt();
+      remove();
     },
   };
 }
