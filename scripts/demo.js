@@ -1,6 +1,7 @@
 import { prepare } from './prepare.js';
-import { exitWithError } from './support/run.js';
+import { endWithNpm, exitWithError } from './support/run.js';
 
+endWithNpm();
 await prepare().catch(exitWithError);
 
 // Loaded only now, because it needs the packages that `prepare` installs.

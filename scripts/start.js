@@ -1,8 +1,9 @@
 import { prepare } from './prepare.js';
-import { exitWithError } from './support/run.js';
+import { endWithNpm, exitWithError } from './support/run.js';
 
+endWithNpm();
 await prepare().catch(exitWithError);
 
-// In this process, so that a signal to npm reaches the server.
+// In this process, so that a signal reaches the server.
 process.argv.splice(2, 0, 'serve');
 await import('../backend/cli.js');

@@ -30,3 +30,14 @@ export function exitWithError(error) {
   console.error(error.message);
   process.exit(1);
 }
+
+/** npm passes SIGTERM to its shell, and Debian's dies without passing it on. This does. */
+export function endWithNpm() {
+  if (!process.env.npm_lifecycle_event) return;
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 250).unref();
+}
