@@ -1,9 +1,7 @@
-import { latitude, LIMITS, longitude, optionalText, SHIELDS } from '@fee-guide/rules';
+import { latitude, LIMITS, longitude, optionalText, SEARCH, SHIELDS } from '@fee-guide/rules';
 import { z } from 'zod';
 import { cursorText, pageQuery } from './paging.js';
 
-const RADII_KM = [1, 5, 10, 25];
-const DEFAULT_RADIUS_KM = 5;
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 
 /** The sort key of a page's last row, for each sort. */
@@ -36,12 +34,12 @@ export const searchQuery = z
     lat: number.pipe(latitude),
     lng: number.pipe(longitude),
     radiusKm: number
-      .pipe(z.literal(RADII_KM, 'out_of_range'))
-      .default(DEFAULT_RADIUS_KM)
-      .describe(`${RADII_KM.join(', ')}; ${DEFAULT_RADIUS_KM} when left out`),
+      .pipe(z.literal(SEARCH.radiiKm, 'out_of_range'))
+      .default(SEARCH.defaultRadiusKm)
+      .describe(`${SEARCH.radiiKm.join(', ')}; ${SEARCH.defaultRadiusKm} when left out`),
     q: optionalText(LIMITS.name).describe('Any part of the name or cuisine'),
     sort: word
-      .pipe(z.enum(Object.keys(CURSORS)))
+      .pipe(z.enum(SEARCH.sorts))
       .default('distance')
       .describe('distance (the default), score or name'),
     shields: shields.optional().describe(`Any of ${SHIELDS.join(',')}`),

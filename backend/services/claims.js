@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS, reapplyTimeOf } from '@fee-guide/rules';
 import { claimsOn, findClaim, insertClaim, pageOfClaimsBy } from '../database/claims.js';
 import { replaceOwnerFees } from '../database/ownerFees.js';
 import { hoursColumns, toRestaurant, updateRestaurant } from '../database/restaurants.js';
@@ -7,14 +8,7 @@ import { toPage } from './paging.js';
 import { recomputeRestaurant } from './recompute.js';
 import { actAs, lockExistingRestaurant } from './transactions.js';
 
-const REAPPLY_AFTER_MS = 7 * 86_400_000;
-
 export const claimKey = (claim) => [claim.createdAt, claim.id];
-
-function reapplyTimeOf({ status, reviewedAt }) {
-  if (status !== 'rejected') return null;
-  return new Date(Date.parse(reviewedAt) + REAPPLY_AFTER_MS).toISOString();
-}
 
 export const claimListing = ({ db, now }, user, restaurantId, details) =>
   actAs(db, user, async (trx) => {
@@ -36,9 +30,8 @@ function checkMayApply(earlierClaims, appliedAt) {
     .map(reapplyTimeOf)
     .find((time) => time !== null && time > appliedAt);
   if (reapplyAt) {
-    throw conflict('claim_cooldown', 'You may apply again 7 days after a rejection.', {
-      reapplyAt,
-    });
+    const message = `You may apply again ${LIMITS.reapplyDays} days after a rejection.`;
+    throw conflict('claim_cooldown', message, { reapplyAt });
   }
 }
 

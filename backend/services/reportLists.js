@@ -1,4 +1,4 @@
-import { isExpired, utcDate } from '@fee-guide/rules';
+import { reportStanding, utcDate } from '@fee-guide/rules';
 import { pageOfPublicReports, pageOfReportsBy } from '../database/reports.js';
 import { restaurantExists } from '../database/restaurants.js';
 import { notFound } from '../errors.js';
@@ -18,12 +18,9 @@ export async function listOwnReports({ db, now }, user, page) {
   const reports = await pageOfReportsBy(db, user.id, page);
   return toPage(reports, page.limit, visitKey, (report) => ({
     ...report,
-    standing: standingOf(report, today),
+    standing: reportStanding(report, {
+      ownListing: report.restaurant.claimedBy === user.id,
+      today,
+    }),
   }));
-}
-
-function standingOf(report, today) {
-  if (report.status === 'hidden') return 'hidden';
-  if (isExpired(report.visitDate, today)) return 'expired';
-  return report.restaurant.claimedBy === report.userId ? 'own_listing' : 'counting';
 }
