@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { assessRestaurant, feeOf, utcDate } from '@fee-guide/rules';
 import { sql } from 'kysely';
 import { readPage } from './keyset.js';
-import { withinKm } from './search/area.js';
 import { hoursKeys, scoreKeys, searchKeys } from './search/keys.js';
 
 // Most listings are never reported on, and store no assessment at all.
@@ -133,15 +132,6 @@ export const findRestaurants = async (db, ids) =>
 
 export const restaurantExists = async (db, id) =>
   Boolean(await db.selectFrom('restaurants').select('id').where('id', '=', id).executeTakeFirst());
-
-export const listedAround = (db, centre, km, { addressDigits } = {}) =>
-  db
-    .selectFrom('restaurants')
-    .select(['id', 'name', 'address', 'lat', 'lng'])
-    .where(withinKm(centre, km))
-    .where('listed', '=', 1)
-    .$if(Boolean(addressDigits), (query) => query.where('address', 'like', `%${addressDigits}%`))
-    .execute();
 
 export const pageOfUnlisted = (db, page) =>
   readPage(

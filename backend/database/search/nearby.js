@@ -43,7 +43,7 @@ export function findNearby(db, search, { after, count }) {
 
 async function findInWideningRings(db, search, { after, count }) {
   const rows = [];
-  const startKm = after ? chordToKm(Math.max(0, after[0])) : 0;
+  const startKm = after ? chordToKm(after[0]) : 0;
   const isFiltered = filtersByScore(search) || search.q;
   for (let ringKm = isFiltered ? FIRST_FILTERED_RING_KM : FIRST_RING_KM; ; ringKm *= WIDENING) {
     // A ring has the same area on every page, however far out the page starts.
@@ -64,13 +64,14 @@ function findInCover(db, search, cover, { after, count }) {
   const keys = SORT_KEYS[search.sort];
   const conditions = [filter.condition, IN_CIRCLE, ...(after ? [pastKey(keys)] : [])];
   const text = pageSql(db, keys, cover.conditions, conditions.join(' and '));
-  return runPrepared(db, text, {
-    ...filter.values,
-    ...cover.values,
-    ...circleValues(search, search.radiusKm),
-    ...Object.fromEntries((after ?? []).map((value, index) => [`after${index}`, value])),
-    count,
-  });
+  const values = Object.assign(
+    { count },
+    filter.values,
+    cover.values,
+    circleValues(search, search.radiusKm),
+  );
+  after?.forEach((value, index) => (values[`after${index}`] = value));
+  return runPrepared(db, text, values);
 }
 
 /** Takes a page from each stretch of an index, merges them, and reads only the winners' rows. */
