@@ -15,7 +15,6 @@ export {
 } from './dates.js';
 export { REPORT_EFFECTS, reportEffects } from './effects.js';
 export { estimateBill } from './estimate.js';
-export { RECENT_DAYS } from './evidence.js';
 export { feeOf, isVerifiedNone, mergeFees, OWNER_TOLERANCE, tipRange } from './fees.js';
 export { CHARGE_TYPES, FEE_TYPES, SERVICE_DETAILS, SERVICE_KINDS } from './feeTypes.js';
 export { distanceKm, EARTH_RADIUS_KM, toRadians } from './geo.js';

@@ -16,7 +16,7 @@ export const TRAITS = {
   noCardSurcharge: 64,
 };
 
-export const UNSCORED_RANK = 101;
+const UNSCORED_RANK = 101;
 
 // Folding can turn one ligature into 18 letters, and PostgreSQL limits the size of an index entry.
 const LONGEST_KEY = 250;
