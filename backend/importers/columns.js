@@ -52,8 +52,9 @@ export function findFields(keys, { names }) {
   });
 }
 
-// What databases and spreadsheets write for "nothing".
-const NO_VALUE = /^(null|n\/a|#n\/a|nan|none|\\n|-+)$/i;
+// What databases and spreadsheets write for "nothing". Nan and NAN are restaurants.
+const NO_VALUE = /^(null|n\/a|#n\/a|none|\\n|-+)$/i;
+const NOT_A_NUMBER = ['NaN', 'nan'];
 
 /** A spreadsheet may have written a whole number as 19.0. */
 export const withoutZeroDecimals = (text = '') => text.replace(/^(\d+)[.,]0+$/, '$1');
@@ -66,5 +67,5 @@ export function cleanCell(cell) {
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .normalize('NFC');
-  return NO_VALUE.test(text) ? '' : text;
+  return NO_VALUE.test(text) || NOT_A_NUMBER.includes(text) ? '' : text;
 }

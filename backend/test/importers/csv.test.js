@@ -80,6 +80,14 @@ test('padded cells, empty cells between tabs and quotes inside a name are read',
   );
 });
 
+test('NaN is an empty cell, but Nan is a name', async (t) => {
+  const api = await importingApi(t);
+  const { skips } = await api.importRestaurants(
+    lines('name,lat,lng', 'Nan,42.35,-71.13', 'NAN,42.36,-71.13', 'NaN,42.37,-71.13'),
+  );
+  assert.deepEqual(skips, [[4, 'it has no name']]);
+});
+
 test('an accent after thousands of plain rows is read in either encoding', async (t) => {
   const api = await importingApi(t);
   const text = lines(
