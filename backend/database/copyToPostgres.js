@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { inTransaction } from './connection.js';
 import { migrate } from './migrate.js';
+import { slicesOf } from './slices.js';
 
 const BATCH_ROWS = 2000;
 
@@ -54,7 +55,7 @@ async function copyTable(source, trx, table) {
   const columns = select.columns().map((column) => column.name);
 
   const sent = new Fingerprint(columns);
-  for (const rows of inBatches(select.iterate())) {
+  for (const rows of slicesOf(select.iterate(), BATCH_ROWS)) {
     sent.add(rows);
     await insertRows(trx, table, rows);
   }
@@ -72,16 +73,6 @@ const insertRows = (trx, table, rows) =>
       select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`.execute(
     trx,
   );
-
-function* inBatches(rows) {
-  let batch = [];
-  for (const row of rows) {
-    if (batch.push(row) < BATCH_ROWS) continue;
-    yield batch;
-    batch = [];
-  }
-  if (batch.length > 0) yield batch;
-}
 
 async function* readBack(trx, table) {
   await sql`declare copied no scroll cursor for select * from ${sql.table(table)}`.execute(trx);

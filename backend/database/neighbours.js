@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 import { isPostgres } from './connection.js';
 import { withinKm } from './search/area.js';
 
+/** Two listings of one name are the same restaurant when they are this close. */
+export const SAME_SPOT_KM = 0.05;
+
 /** Whether the address has `digits` as a number of its own, and not inside its postcode. */
 function hasNumber(db, digits) {
   const [matches, any] = isPostgres(db) ? ['similar to', '%'] : ['glob', '*'];

@@ -1,8 +1,12 @@
 const ROWS_PER_STATEMENT = 40;
 
-/** Splits rows among statements of one size, which SQLite prepares only once. */
-export function* slicesOf(rows) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    yield rows.slice(start, start + ROWS_PER_STATEMENT);
+/** Any iterable in lists of `size`. By default one statement's rows, which SQLite prepares once. */
+export function* slicesOf(rows, size = ROWS_PER_STATEMENT) {
+  let slice = [];
+  for (const row of rows) {
+    if (slice.push(row) < size) continue;
+    yield slice;
+    slice = [];
   }
+  if (slice.length > 0) yield slice;
 }

@@ -2,7 +2,7 @@ import { COUNTRIES_WITH_STATES } from './areaNames.js';
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+export const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** "Columbia, Missouri, United States" */
 export function townLabel({ name, regionName, country }) {

@@ -1,8 +1,8 @@
 import { distanceKm } from '@fee-guide/rules';
 import { insertListings, possibleMatches, updateImported } from '../database/imports.js';
+import { SAME_SPOT_KM } from '../database/neighbours.js';
 import { hoursColumns } from '../database/restaurants.js';
 
-const SAME_SPOT_KM = 0.05;
 const SAME_CITY_KM = 25;
 const NO_HOURS = '[]';
 

@@ -1,5 +1,6 @@
 import { LIMITS } from '@fee-guide/rules';
 import { findStreetAddress, withoutUnit } from '../gazetteer/addresses.js';
+import { joined } from '../gazetteer/labels.js';
 import { placeKey } from '../gazetteer/words.js';
 import { postcodeOf } from './addresses.js';
 import { RESTAURANT_COLUMNS, withoutZeroDecimals } from './columns.js';
@@ -18,8 +19,6 @@ const readAddress = textField('address', LIMITS.address);
 const readId = textField('id', 200);
 const readCopyright = textField('copyright', 300);
 const readCuisines = textField('cuisine', 1000);
-
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** "middle_eastern;pizza" is "Middle Eastern, Pizza". Cuisines that do not fit are left off. */
 function cuisineOf(fields) {

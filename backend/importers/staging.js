@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { slicesOf } from '../database/slices.js';
 
 const inFileOrder = (batch) =>
   batch.sort((a, b) => a.rowid - b.rowid).map(({ json }) => JSON.parse(json));
@@ -30,13 +31,7 @@ export function openStaging() {
       const sorted = db.prepare(
         'select rowid, json from records where kind = ? order by sortKey, rowid',
       );
-      let batch = [];
-      for (const record of sorted.iterate(kind)) {
-        if (batch.push(record) < size) continue;
-        yield inFileOrder(batch);
-        batch = [];
-      }
-      if (batch.length > 0) yield inFileOrder(batch);
+      for (const batch of slicesOf(sorted.iterate(kind), size)) yield inFileOrder(batch);
     },
 
     close: () => db.close(),

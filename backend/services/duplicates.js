@@ -1,9 +1,8 @@
 import { distanceKm, foldText } from '@fee-guide/rules';
 import Fuse from 'fuse.js';
-import { listedAround } from '../database/neighbours.js';
+import { listedAround, SAME_SPOT_KM } from '../database/neighbours.js';
 import { findStreetAddress, sameStreetAddress } from '../gazetteer/addresses.js';
 
-const SAME_SPOT_KM = 0.05;
 // A pin that came from a postcode can be this far from the building.
 const SAME_ADDRESS_KM = 5;
 const MOST_CANDIDATES = 5;

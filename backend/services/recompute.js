@@ -6,6 +6,7 @@ import { lockRestaurant, lockRestaurants } from '../database/locks.js';
 import { ownerFeesOf } from '../database/ownerFees.js';
 import { reportsToAssess } from '../database/reports.js';
 import { assessmentColumns, isStale, updateRestaurant } from '../database/restaurants.js';
+import { slicesOf } from '../database/slices.js';
 
 const REFRESHES_PER_TRANSACTION = 50;
 
@@ -33,10 +34,9 @@ export async function recomputeRestaurant(trx, id, instant) {
 
 /** Recomputes those of `ids` that the calendar has outdated, unless another process just did. */
 export async function refreshStale(db, ids, instant) {
-  for (let start = 0; start < ids.length; start += REFRESHES_PER_TRANSACTION) {
+  for (const slice of slicesOf(ids, REFRESHES_PER_TRANSACTION)) {
     await inTransaction(db, async (trx) => {
-      const rows = await lockRestaurants(trx, ids.slice(start, start + REFRESHES_PER_TRANSACTION));
-      for (const row of rows) {
+      for (const row of await lockRestaurants(trx, slice)) {
         if (isStale(row, instant)) await recomputeRestaurant(trx, row.id, instant);
       }
     });
