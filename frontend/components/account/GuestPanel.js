@@ -8,7 +8,7 @@ export default function GuestPanel() {
   const { t } = useTranslation('account');
   return (
     <Panel icon="person" title={t('guest')}>
-      <AppText>{t('signIn.why')}</AppText>
+      <AppText>{t('signIn.intro')}</AppText>
       <PillButton label={t('signIn.title')} onPress={() => router.push('/sign-in')} />
       <PillButton
         variant="secondary"

@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { resetPassword } from '../../api/accounts';
 import { useAccount } from '../../providers/AccountProvider';
 import { showToast } from '../../utils/feedback';
-import { thenFocus } from '../../utils/forms';
-import AppText from '../kit/AppText';
-import FormError from '../kit/FormError';
-import FormField from '../kit/FormField';
-import Page from '../kit/Page';
-import Panel from '../kit/Panel';
-import PillButton from '../kit/PillButton';
-import { EmailField, NewPasswordField } from './fields';
-import useAccountForm from './useAccountForm';
+import AccountForm from './AccountForm';
 import useReturnAfterSignIn from './useReturnAfterSignIn';
 
 export default function PasswordResetForm() {
@@ -26,30 +18,13 @@ export default function PasswordResetForm() {
     await signIn({ email, password }).catch(() => switchTo('/sign-in'));
   }
 
-  const { form, control, busy, submit } = useAccountForm({
-    schema: passwordResetSchema,
-    defaultValues: { email: '', code: '', password: '' },
-    send,
-  });
-
   return (
-    <Page title={t('reset.title')} onLeave={() => switchTo('/sign-in')}>
-      <AppText tone="muted">{t('reset.how')}</AppText>
-      <Panel>
-        <EmailField control={control} {...thenFocus(form, 'code')} />
-        <FormField
-          control={control}
-          name="code"
-          label={t('fields.code')}
-          autoComplete="one-time-code"
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...thenFocus(form, 'password')}
-        />
-        <NewPasswordField control={control} onSubmitEditing={submit} />
-        <FormError control={control} />
-        <PillButton label={t('reset.submit')} busy={busy} className="mt-1" onPress={submit} />
-      </Panel>
-    </Page>
+    <AccountForm
+      words="reset"
+      fields={['email', 'code', 'newPassword']}
+      schema={passwordResetSchema}
+      send={send}
+      onLeave={() => switchTo('/sign-in')}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../providers/AccountProvider';
+import { useIsCramped } from '../../utils/useIsCramped';
 import AppText from '../kit/AppText';
 import Divider from '../kit/Divider';
 import Glyph from '../kit/Glyph';
@@ -12,6 +13,7 @@ import Panel from '../kit/Panel';
 export default function UserPanel() {
   const { t } = useTranslation('account');
   const { user, refreshUser } = useAccount();
+  const cramped = useIsCramped();
 
   // The moderator role is granted on the server. If it can't be asked, the saved user stands.
   useFocusEffect(useCallback(() => void refreshUser().catch(() => {}), [refreshUser]));
@@ -19,9 +21,11 @@ export default function UserPanel() {
   return (
     <Panel flush>
       <View className="flex-row items-center gap-3 p-3.5">
-        <View className="h-14 w-14 items-center justify-center rounded-full bg-band">
-          <Glyph name="person" size={26} tone="brand" />
-        </View>
+        {!cramped && (
+          <View className="h-14 w-14 items-center justify-center rounded-full bg-band">
+            <Glyph name="person" size={26} tone="brand" />
+          </View>
+        )}
         <View className="flex-1">
           <AppText variant="heading">{user.displayName}</AppText>
           <AppText variant="small" tone="muted">

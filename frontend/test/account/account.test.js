@@ -5,7 +5,7 @@ import { queryClient } from '../../api/queryClient';
 import { PASSWORD } from '../../api/standIn';
 import { safeNext } from '../../components/account/useReturnAfterSignIn';
 import { readSignIn } from '../../storage/signIn';
-import { press, type } from '../support/actions';
+import { openTab, press, type } from '../support/actions';
 import { createStandIn, renderApp } from '../support/renderApp';
 
 const GUEST = 'You’re browsing as a guest';
@@ -67,13 +67,26 @@ describe('signing in', () => {
     expect(await screen.findByText('Diner 2')).toBeOnTheScreen();
   });
 
-  test('a wrong reset code is named', async () => {
-    await renderApp('/reset-password');
+  test('the typed email follows to the reset form, where a wrong code is named', async () => {
+    await renderApp('/sign-in');
     await type('Email', 'diner1@example.com');
+    await press('Forgot your password?');
     await type('Reset code', 'WRONG');
     await type('New password', PASSWORD);
     await press('Set new password');
     expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('diner1@example.com');
+  });
+
+  test('the next person to sign in does not see the last one’s email', async () => {
+    const api = createStandIn();
+    await renderApp('/sign-in', { api });
+    await type('Email', api.addUser().email);
+    await type('Password', PASSWORD);
+    await press('Sign in');
+    await press('Sign out');
+    await press('Sign in');
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('');
   });
 });
 
@@ -115,8 +128,8 @@ describe('Account', () => {
     expect(screen.queryByText('Moderation queue')).toBeNull();
 
     user.role = 'moderator';
-    await press('Compare', 'tab');
-    await press('Account', 'tab');
+    await openTab('Compare');
+    await openTab('Account');
     expect(await screen.findByText('Moderation queue')).toBeOnTheScreen();
   });
 
@@ -134,7 +147,7 @@ describe('Account', () => {
   test('deletes the account only after saying what goes, and shows a failure', async () => {
     const { api } = await openAccount();
     await press('Delete account');
-    expect(screen.getByText(/erases your sign-ins, your reports/)).toBeOnTheScreen();
+    expect(screen.getByText(/erases your account, your reports/)).toBeOnTheScreen();
 
     const mend = api.refuse('DELETE /me', { status: 503, code: 'unavailable' });
     await press('Delete my account');
