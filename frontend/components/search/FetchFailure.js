@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { errorText } from '../../utils/errorText';
-import Notice from '../kit/Notice';
-import PillButton from '../kit/PillButton';
+import RetryNotice from '../kit/RetryNotice';
 
-/** A failure beside rows that are still worth showing. */
-export default function FetchFailure({ error, onRetry }) {
-  const { t } = useTranslation();
+export default function FetchFailure({ query, onRetry }) {
   return (
-    <Notice tone="error" text={errorText(error)} className="mx-4 mb-2.5">
-      <PillButton compact variant="secondary" label={t('retry')} onPress={() => onRetry()} />
-    </Notice>
+    <RetryNotice
+      tone="error"
+      text={errorText(query.error)}
+      busy={query.isFetching}
+      className="mx-4 mb-2.5"
+      onRetry={onRetry}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { SEARCH } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import { SHIELD_COLORS } from '../../theme/palette';
 import AppText from '../kit/AppText';
@@ -7,7 +8,7 @@ import Panel from '../kit/Panel';
 import PillButton from '../kit/PillButton';
 import Sheet from '../kit/Sheet';
 import ToggleSwitch from '../kit/ToggleSwitch';
-import { hasFilters, NO_FILTERS, RADII_KM } from './criteria';
+import { hasFilters, NO_FILTERS } from './criteria';
 
 const BANDS = Object.keys(SHIELD_COLORS);
 const FEE_FILTERS = ['noServiceCharge', 'noCardSurcharge'];
@@ -35,7 +36,7 @@ export default function FilterSheet({ visible, criteria, onChange, onClose }) {
     <Sheet visible={visible} title={t('filters.title')} footer={footer} onClose={onClose}>
       <Panel icon="location" title={t('filters.radius')}>
         <ChipGroup label={t('filters.radius')}>
-          {RADII_KM.map((km) => (
+          {SEARCH.radiiKm.map((km) => (
             <ChoiceChip
               key={km}
               dense

@@ -8,8 +8,8 @@ import { openAddRestaurant } from './links';
 export default function ListEnd({ query, name }) {
   const { t } = useTranslation('search');
 
-  if (query.isFetchNextPageError && !query.isFetching) {
-    return <FetchFailure error={query.error} onRetry={query.fetchNextPage} />;
+  if (query.isFetchNextPageError) {
+    return <FetchFailure query={query} onRetry={query.fetchNextPage} />;
   }
 
   return (

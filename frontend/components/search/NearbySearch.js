@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useConnection } from '../../providers/ConnectionProvider';
+import { useIsCramped } from '../../utils/useIsCramped';
 import Page from '../kit/Page';
 import { DEFAULT_CRITERIA } from './criteria';
 import CriteriaChips from './CriteriaChips';
@@ -8,7 +9,6 @@ import PlacePrompt from './PlacePrompt';
 import PlaceSheet from './PlaceSheet';
 import QueryPanel from './QueryPanel';
 import SearchResults from './SearchResults';
-import useIsCramped from './useIsCramped';
 import useSearchPlace from './useSearchPlace';
 import useSettledText from './useSettledText';
 import ViewToggle from './ViewToggle';

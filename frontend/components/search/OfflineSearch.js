@@ -26,8 +26,8 @@ export default function OfflineSearch({ place, text }) {
   const disabledSearch = (
     <View className="mx-4 mb-3 gap-2 rounded-panel bg-band p-2.5">
       <QueryField disabled text={text} />
-      <View className="flex-row items-center gap-2">
-        <AppText variant="small" tone="brand" className="flex-1 pl-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText variant="small" tone="brand" className="shrink pl-1">
           {t('offline.disabled')}
         </AppText>
         <PillButton compact label={t('common:retry')} onPress={recheck} />

@@ -1,8 +1,7 @@
+import { LIMITS } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import GlyphButton from '../kit/GlyphButton';
 import PillField from '../kit/PillField';
-
-const LONGEST_QUERY = 100;
 
 export default function QueryField({ text, disabled, onChangeText }) {
   const { t } = useTranslation('search');
@@ -18,7 +17,7 @@ export default function QueryField({ text, disabled, onChangeText }) {
       icon="search"
       value={text}
       disabled={disabled}
-      maxLength={LONGEST_QUERY}
+      maxLength={LIMITS.name}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -5,6 +5,9 @@ import Glyph from '../kit/Glyph';
 import Tappable from '../kit/Tappable';
 import QueryField from './QueryField';
 
+/** "Philadelphia, Pennsylvania" without its country, for which there is no room. */
+const shortened = (label) => label.split(',', 2).join();
+
 export default function QueryPanel({
   text,
   place,
@@ -14,7 +17,9 @@ export default function QueryPanel({
   children,
 }) {
   const { t } = useTranslation('search');
-  const area = t('place.area', { place: place.label ?? t('place.nearYou'), km: radiusKm });
+  const area = place.label
+    ? t('place.around', { place: shortened(place.label), km: radiusKm })
+    : t('place.nearYou', { km: radiusKm });
 
   return (
     <View className="mx-4 mt-3 gap-2 rounded-panel bg-band p-2.5">

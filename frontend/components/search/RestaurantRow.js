@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCompareSet } from '../../providers/CompareSetProvider';
 import { formatDistance } from '../../utils/format';
+import { useIsCramped } from '../../utils/useIsCramped';
 import FeeTags, { feeTagsText } from '../fees/FeeTags';
 import { openStatusText } from '../hours/hoursWords';
 import { useWallClock } from '../hours/useWallClock';
@@ -11,7 +12,6 @@ import CheckBox from '../kit/CheckBox';
 import Panel from '../kit/Panel';
 import ShieldBadge, { shieldLabel } from '../kit/ShieldBadge';
 import Tappable from '../kit/Tappable';
-import useIsCramped from './useIsCramped';
 
 /** The list recycles its rows, so a row keeps no state: its tick lives in the compare set. */
 export default function RestaurantRow({ restaurant }) {

@@ -33,12 +33,10 @@ export default function ResultsMap({ centre, query }) {
           ))}
         </ScrollView>
       )}
-      {query.isFetchNextPageError && (
-        <FetchFailure error={query.error} onRetry={query.fetchNextPage} />
-      )}
+      {query.isFetchNextPageError && <FetchFailure query={query} onRetry={query.fetchNextPage} />}
       {query.hasNextPage && !query.isFetchNextPageError && selected.length === 0 && (
-        <View className="flex-row items-center gap-2 px-5 pb-2">
-          <AppText variant="small" tone="muted" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-5 pb-2">
+          <AppText variant="small" tone="muted">
             {t('map.partial', { count: restaurants.length })}
           </AppText>
           <PillButton

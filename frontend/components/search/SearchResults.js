@@ -39,7 +39,18 @@ export default function SearchResults({ search, view, onChange, onRefresh }) {
     );
   }
 
-  if (view === 'map') return <ResultsMap key={searchKey} centre={search} query={query} />;
+  const notRefreshed = query.isRefetchError ? (
+    <FetchFailure query={query} onRetry={refresh} />
+  ) : null;
+
+  if (view === 'map') {
+    return (
+      <>
+        {notRefreshed}
+        <ResultsMap key={searchKey} centre={search} query={query} />
+      </>
+    );
+  }
 
   return (
     <RestaurantList
@@ -48,9 +59,7 @@ export default function SearchResults({ search, view, onChange, onRefresh }) {
       refreshing={refreshing}
       onRefresh={refresh}
       onEndReached={loadMore}
-      ListHeaderComponent={
-        query.isRefetchError ? <FetchFailure error={query.error} onRetry={refresh} /> : null
-      }
+      ListHeaderComponent={notRefreshed}
       ListFooterComponent={<ListEnd query={query} name={search.q} />}
     />
   );

@@ -1,9 +1,9 @@
+import { SEARCH } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import AppText from '../kit/AppText';
 import ChipGroup from '../kit/ChipGroup';
 import ChoiceChip from '../kit/ChoiceChip';
 import Sheet from '../kit/Sheet';
-import { SORTS } from './criteria';
 
 export default function SortSheet({ visible, criteria, onChange, onClose }) {
   const { t } = useTranslation('search');
@@ -16,7 +16,7 @@ export default function SortSheet({ visible, criteria, onChange, onClose }) {
   return (
     <Sheet visible={visible} title={t('sort.title')} onClose={onClose}>
       <ChipGroup label={t('sort.title')}>
-        {SORTS.map((sort) => (
+        {SEARCH.sorts.map((sort) => (
           <ChoiceChip
             key={sort}
             label={t(`sort.${sort}`)}

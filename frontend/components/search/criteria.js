@@ -1,5 +1,4 @@
-export const SORTS = ['distance', 'score', 'name'];
-export const RADII_KM = [1, 5, 10, 25];
+import { SEARCH } from '@fee-guide/rules';
 
 export const NO_FILTERS = {
   shields: [],
@@ -8,7 +7,11 @@ export const NO_FILTERS = {
   openNow: false,
 };
 
-export const DEFAULT_CRITERIA = { sort: 'distance', radiusKm: 5, ...NO_FILTERS };
+export const DEFAULT_CRITERIA = {
+  sort: 'distance',
+  radiusKm: SEARCH.defaultRadiusKm,
+  ...NO_FILTERS,
+};
 
 /** The filters that have no chip of their own on the screen. */
 export const countSheetFilters = ({ shields, noServiceCharge, noCardSurcharge }) =>
@@ -16,4 +19,4 @@ export const countSheetFilters = ({ shields, noServiceCharge, noCardSurcharge })
 
 export const hasFilters = (criteria) => criteria.openNow || countSheetFilters(criteria) > 0;
 
-export const widerRadius = (radiusKm) => RADII_KM.find((km) => km > radiusKm);
+export const widerRadius = (radiusKm) => SEARCH.radiiKm.find((km) => km > radiusKm);

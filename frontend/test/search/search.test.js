@@ -154,6 +154,8 @@ describe('the place', () => {
   test('without permission it is typed, chosen, and remembered', async () => {
     deny();
     const app = await renderApp('/', { api: twoCities() });
+    await typePlace(' ');
+    await screen.findByText('Enter a city, a postal code or an address.');
     await typePlace('Atlantis');
     await screen.findByText('Address not found');
 
@@ -162,7 +164,7 @@ describe('the place', () => {
     await screen.findByText('Prairie Spoon');
 
     await app.restart();
-    expect(await screen.findByText('Columbia, MO · 5 km')).toBeOnTheScreen();
+    expect(await screen.findByText('5 km around Columbia, MO')).toBeOnTheScreen();
   });
 
   test('is not asked for until Search is shown, when a link opens another screen', async () => {

@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-import { useTextScale } from '../../utils/useTextScale';
-
-const NARROWEST_SIDE_BY_SIDE = 280;
-
-/** True when the text is so large for the screen that it needs the whole width to itself. */
-export default function useIsCramped() {
-  return useWindowDimensions().width / useTextScale() < NARROWEST_SIDE_BY_SIDE;
-}
