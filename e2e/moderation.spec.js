@@ -1,6 +1,6 @@
 import { expect, HERE, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const queue = (page, name) => page.getByRole('radio', { name, exact: true });
 const entry = (page) => page.getByRole('group', { name: 'Copper Ladle' });
 
@@ -68,8 +68,8 @@ test('revoking a contradicted claim gives the score back to the diners', async (
   await signIn(await api.moderator(), '/moderation');
 
   await queue(page, 'Contradicted').click();
-  await expect(entry(page)).toContainText('Diners report 10%Service charge: the owner says None');
-  await expect(entry(page)).toContainText('Diners report noneOther fee: the owner says $2.00');
+  await expect(entry(page)).toContainText('Service chargeOwner: None · Diners report 10%');
+  await expect(entry(page)).toContainText('Other feeOwner: $2.00 · Diners report none');
   await expectShield(page, 'Score 80, Green shield');
   await button(page, 'Revoke').click();
   await button(page, 'Revoke claim').click();

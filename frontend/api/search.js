@@ -61,6 +61,5 @@ export function refetchStaleSearch() {
 export async function addRestaurant(listing) {
   const { data: restaurant } = await client.post('/restaurants', listing);
   storeRestaurant(restaurant);
-  queryClient.invalidateQueries({ queryKey: ['search'], refetchType: 'none' });
   return restaurant;
 }

@@ -68,7 +68,7 @@ test('a report shows why it is queued and its account’s age, and its flags can
   await openQueue('Reports');
 
   await expectText('Abusive ×2');
-  await expectText('Part of a group that changed a fee');
+  await expectText('One of the reports that changed a verified fee');
   await expectText(/Account 12 days old/);
   await press('Clear flags');
   await expectText('No flagged or hidden reports');
@@ -109,10 +109,16 @@ describe('Correct listing', () => {
     });
   });
 
-  test('says when an address is not found', async () => {
+  test('moves the pin only to a place that is found, and asks which of several', async () => {
     await open();
     await type('Address', 'Nowhere');
     await press('Move the pin to the address');
     await expectText('Address not found');
+
+    await type('Address', 'Columbia');
+    await press('Move the pin to the address');
+    await press('Columbia, MO');
+    await press('Save changes');
+    await waitFor(() => expect(restaurant).toMatchObject({ lat: 38.9517, lng: -92.3341 }));
   });
 });

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { errorText } from '../../utils/errorText';
@@ -11,14 +12,16 @@ import LocateButton from '../place/LocateButton';
 import useLocator from '../place/useLocator';
 
 function useAndroidBack(onBack) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }
 
 export default function PinStep({ details, place, busy, error, onPlace, onBack, onConfirm }) {
@@ -47,14 +50,14 @@ export default function PinStep({ details, place, busy, error, onPlace, onBack, 
           {details.address}
         </AppText>
       </View>
-      <View className="min-h-[240px] grow">
-        <PinMap key={`${place.lat} ${place.lng}`} centre={place} pin={pin} onMovePin={setPin} />
-      </View>
       <Notice
         icon="location"
         title={place.label && t('pin.found', { label: place.label })}
         text={t(`pin.precision.${place.precision}`)}
       />
+      <View className="min-h-[240px] grow">
+        <PinMap key={`${place.lat} ${place.lng}`} centre={place} pin={pin} onMovePin={setPin} />
+      </View>
       <LocateButton locator={locator} onPress={() => locator.locate(moveToDevice)} />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { daysBetween, utcDate } from '@fee-guide/rules';
+import { daysBetween, LIMITS, utcDate } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ruleOn } from '../../api/moderation';
@@ -41,7 +41,11 @@ function Decisions({ claim }) {
         decide={() => ruleOn('claims', claim, 'reject')}
         question={{
           title: t(`${refusal}.question`),
-          message: t(`${refusal}.effect`, { name: claim.restaurant.name }),
+          message: t(`${refusal}.effect`, {
+            name: claim.restaurant.name,
+            claimant: claim.claimant.displayName,
+            days: LIMITS.reapplyDays,
+          }),
           confirmLabel: t(`${refusal}.confirm`),
         }}
       />
@@ -66,11 +70,11 @@ export default function ClaimEntry({ item: claim }) {
           key={fee.type}
           tone="plain"
           icon="people"
-          title={dinersReportText(fee, restaurant.currency)}
-          text={t('claim.ownerAmount', {
-            fee: feeName(fee.type),
-            amount: feeAmount(fee, restaurant.currency),
-          })}
+          title={feeName(fee.type)}
+          text={dotted(
+            t('claim.ownerAmount', { amount: feeAmount(fee, restaurant.currency) }),
+            dinersReportText(fee, restaurant.currency),
+          )}
         />
       ))}
       <Fact name={t('claim.claimant')} value={`${claimant.displayName}, ${claimant.email}`} />

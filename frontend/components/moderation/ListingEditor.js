@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { changeListing } from '../../api/moderation';
 import { showRefusal } from '../../utils/errorText';
 import { showToast } from '../../utils/feedback';
+import ListingFields from '../addRestaurant/ListingFields';
 import FormError from '../kit/FormError';
 import FormField from '../kit/FormField';
 import Page from '../kit/Page';
@@ -13,6 +14,7 @@ import Panel from '../kit/Panel';
 import PillButton from '../kit/PillButton';
 import ToggleSwitch from '../kit/ToggleSwitch';
 import FormExit from '../navigation/FormExit';
+import { useKeptThroughSignIn } from '../navigation/useKeptThroughSignIn';
 import PinPanel from './PinPanel';
 
 /** Only what changed is checked and sent, so an import with no cuisine can still be corrected. */
@@ -28,6 +30,7 @@ export default function ListingEditor({ restaurant, ...pageProps }) {
   const { id, name, address, cuisine, currency, lat, lng, listed } = restaurant;
   const stored = { name, address, cuisine, currency, lat, lng, listed };
   const form = useForm({ resolver: zodResolver(changesTo(stored)), defaultValues: stored });
+  useKeptThroughSignIn(form);
   const { control } = form;
 
   const save = form.handleSubmit((changes) =>
@@ -48,9 +51,7 @@ export default function ListingEditor({ restaurant, ...pageProps }) {
       }
     >
       <Panel>
-        <FormField control={control} name="name" label={t('name')} />
-        <FormField control={control} name="cuisine" label={t('cuisine')} />
-        <FormField control={control} name="address" label={t('address')} />
+        <ListingFields form={form} />
         <FormField
           control={control}
           name="currency"

@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { geocoder } from '../../api/geocoder';
-import { errorText } from '../../utils/errorText';
 import FieldMessage from '../kit/FieldMessage';
 import Panel from '../kit/Panel';
 import PillButton from '../kit/PillButton';
 import PinMap from '../map/PinMap';
+import PlaceChoiceSheet from '../place/PlaceChoiceSheet';
+import usePlaceLookup from '../place/usePlaceLookup';
 
 /** Moves the form's `lat` and `lng`: by a tap on the map, or to the form's address. */
 export default function PinPanel({ form }) {
@@ -21,16 +20,10 @@ export default function PinPanel({ form }) {
     form.setValue('lng', to.lng, { shouldDirty: true });
   }
 
-  const lookUp = useMutation({
-    mutationFn: (address) => (address === '' ? [] : geocoder.find(address)),
-    onSuccess([place]) {
-      if (!place) return;
-      setCentre(place);
-      movePin(place);
-    },
+  const lookup = usePlaceLookup((place) => {
+    setCentre(place);
+    movePin(place);
   });
-  const found = lookUp.data?.[0];
-  const notFound = lookUp.isSuccess && !found && t('notFound');
 
   return (
     <Panel title={t('pin')} icon="location">
@@ -43,16 +36,17 @@ export default function PinPanel({ form }) {
         />
       </View>
       <FieldMessage
-        error={lookUp.isError ? errorText(lookUp.error) : notFound}
-        hint={found ? t('found', { label: found.label }) : t('pinHint')}
+        error={lookup.problem}
+        hint={centre.label ? t('found', { label: centre.label }) : t('pinHint')}
       />
       <PillButton
         compact
         variant="secondary"
         label={t('findAddress')}
-        busy={lookUp.isPending}
-        onPress={() => lookUp.mutate(form.getValues('address').trim())}
+        busy={lookup.busy}
+        onPress={() => lookup.find(form.getValues('address'))}
       />
+      <PlaceChoiceSheet lookup={lookup} />
     </Panel>
   );
 }

@@ -12,20 +12,15 @@ import usePlaceLookup from './usePlaceLookup';
 export default function PlaceFinder({ locator, onLocate, onChoose }) {
   const { t } = useTranslation('search');
   const [text, setText] = useState('');
-  const [blank, setBlank] = useState(false);
   const lookup = usePlaceLookup(onChoose);
 
   function type(typed) {
     setText(typed);
-    setBlank(false);
     lookup.reset();
     locator.cancel();
   }
 
-  function find() {
-    if (text.trim()) lookup.find(text.trim());
-    else setBlank(true);
-  }
+  const find = () => lookup.find(text);
 
   return (
     <View className="w-full gap-3">
@@ -35,7 +30,7 @@ export default function PlaceFinder({ locator, onLocate, onChoose }) {
         icon="location"
         value={text}
         maxLength={LIMITS.address}
-        error={blank ? t('place.blank') : lookup.problem}
+        error={lookup.problem}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="search"
@@ -43,7 +38,7 @@ export default function PlaceFinder({ locator, onLocate, onChoose }) {
         onSubmitEditing={find}
       />
       {lookup.choices ? (
-        <PlaceChoices title={t('place.which')} places={lookup.choices} onChoose={onChoose} />
+        <PlaceChoices title={t('place.which')} lookup={lookup} />
       ) : (
         <PillButton label={t('place.find')} busy={lookup.busy} onPress={find} />
       )}

@@ -1,4 +1,5 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { PASSWORD } from '../../api/standIn';
 import { DEVICE_POSITION, location } from '../support/device';
 import { press, type } from '../support/actions';
@@ -27,12 +28,8 @@ const ADD = 'POST /restaurants';
 
 const sent = (api) => api.requests.filter(({ route }) => route === ADD).map(({ body }) => body);
 
-let accounts = 0;
-
 async function fillForm(address, api = createStandIn()) {
-  // A draft belongs to its account and outlives a test.
-  accounts += 1;
-  const user = api.addUser({ id: `account-${accounts}` });
+  const user = api.addUser();
   const app = await renderApp('/add-restaurant?name=Copper%20Ladle', { api, user });
   await type('Cuisine', 'Thai');
   await type('Address', address);
@@ -43,7 +40,7 @@ test('the chosen place states its precision, and is sent with its country', asyn
   const app = await fillForm('1 Main St, Windsor');
   await press('Find on the map');
   await press('1 Main St, Windsor, ON');
-  expect(await screen.findByText(/centre of the postcode/)).toBeOnTheScreen();
+  expect(await screen.findByText(/centre of the postal code/)).toBeOnTheScreen();
 
   await press('Confirm and add');
   await waitFor(() =>
@@ -103,6 +100,16 @@ test('a failed save is shown, and the details are still there', async () => {
 
   await press('Back');
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Windsor, CT');
+});
+
+test('closing asks first, and the next search brings its own name', async () => {
+  await fillForm('Windsor, CT');
+  await press('Close');
+  await press('Discard');
+  await screen.findByText('No restaurants here yet');
+
+  act(() => router.push('/add-restaurant?name=Juniper'));
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Juniper');
 });
 
 test('what was typed survives having to sign in again', async () => {
