@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { submitClaim } from '../../api/claims';
 import { showRefusal } from '../../utils/errorText';
 import { hapticSuccess } from '../../utils/feedback';
+import { thenFocus } from '../../utils/forms';
 import AppText from '../kit/AppText';
 import FormError from '../kit/FormError';
 import FormField from '../kit/FormField';
@@ -12,6 +13,7 @@ import Notice from '../kit/Notice';
 import Panel from '../kit/Panel';
 import PillButton from '../kit/PillButton';
 import LeaveGuard from '../navigation/LeaveGuard';
+import { useKeptThroughSignIn } from '../navigation/useKeptThroughSignIn';
 
 export default function ClaimForm({ restaurant }) {
   const { t } = useTranslation('claim');
@@ -19,6 +21,7 @@ export default function ClaimForm({ restaurant }) {
     resolver: zodResolver(claimSchema),
     defaultValues: { roleTitle: '', contactPhone: '', proofNote: '' },
   });
+  useKeptThroughSignIn(form);
   const { control, formState } = form;
 
   const submit = form.handleSubmit((details) =>
@@ -35,6 +38,7 @@ export default function ClaimForm({ restaurant }) {
           label={t('roleTitle')}
           hint={t('roleTitleHint')}
           autoComplete="organization-title"
+          {...thenFocus(form, 'contactPhone')}
         />
         <FormField
           control={control}
@@ -42,6 +46,7 @@ export default function ClaimForm({ restaurant }) {
           label={t('contactPhone')}
           inputMode="tel"
           autoComplete="tel"
+          {...thenFocus(form, 'proofNote')}
         />
         <FormField
           multiline

@@ -8,16 +8,14 @@ import QueryState from '../kit/QueryState';
 import StateMessage from '../kit/StateMessage';
 import RestaurantState from '../restaurant/RestaurantState';
 import ClaimForm from './ClaimForm';
-import { claimStanding } from './claimStanding';
 
 const ICONS = { pending: 'clock', approved: 'check', taken: 'key', waiting: 'calendar' };
 
 /** Why there is no form to fill in, or null when there is one. */
 function obstacle(restaurant, claim) {
-  const standing = claim && claimStanding(claim);
-  if (standing === 'approved' || standing === 'pending') return standing;
+  if (claim && claim.status !== 'rejected') return claim.status;
   if (restaurant.claimed) return 'taken';
-  return standing === 'waiting' ? standing : null;
+  return claim && Date.parse(claim.reapplyAt) > Date.now() ? 'waiting' : null;
 }
 
 function ClaimStep({ restaurant, claims }) {
@@ -31,7 +29,10 @@ function ClaimStep({ restaurant, claims }) {
     <StateMessage
       icon={ICONS[state]}
       title={t(`state.${state}.title`)}
-      hint={t(`state.${state}.hint`, { when: claim?.reapplyAt && formatMoment(claim.reapplyAt) })}
+      hint={t(`state.${state}.hint`, {
+        name: restaurant.name,
+        when: claim?.reapplyAt && formatMoment(claim.reapplyAt),
+      })}
       action={
         state === 'approved'
           ? { label: t('toDashboard'), onPress: () => router.replace(`${detail}/owner`) }

@@ -2,22 +2,19 @@ import { router, useFocusEffect } from 'expo-router';
 import { Fragment, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyClaims } from '../../api/claims';
-import { formatMoment } from '../../utils/format';
 import Divider from '../kit/Divider';
 import MenuRow from '../kit/MenuRow';
-import Notice from '../kit/Notice';
 import Panel from '../kit/Panel';
-import PillButton from '../kit/PillButton';
-import { claimStanding } from './claimStanding';
+import RetryNotice from '../kit/RetryNotice';
 
 function ClaimRow({ claim }) {
   const { t } = useTranslation('claim');
-  const { restaurant, status, reapplyAt } = claim;
+  const { restaurant, status } = claim;
   const screen = status === 'approved' ? 'owner' : 'claim';
   return (
     <MenuRow
       label={restaurant.name}
-      hint={t(`mine.${claimStanding(claim)}`, { when: reapplyAt && formatMoment(reapplyAt) })}
+      hint={t(`mine.${status}`)}
       onPress={() => router.push(`/restaurant/${restaurant.id}/${screen}`)}
     />
   );
@@ -31,22 +28,11 @@ export default function MyClaims() {
   // A tab stays mounted, so coming back to it has to ask for a moderator's decision.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
-  if (isLoadingError) {
-    return (
-      <Notice text={t('mine.loadFailed')}>
-        <PillButton
-          compact
-          label={t('common:retry')}
-          className="self-start"
-          onPress={() => refetch()}
-        />
-      </Notice>
-    );
-  }
+  if (isLoadingError) return <RetryNotice text={t('mine.loadFailed')} onRetry={refetch} />;
   if (claims.length === 0) return null;
 
   return (
-    <Panel flush title={t('mine.title')} icon="key">
+    <Panel flush title={t('mine.title')} icon="organization">
       {claims.map((claim, index) => (
         <Fragment key={claim.id}>
           {index > 0 && <Divider />}

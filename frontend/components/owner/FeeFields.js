@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import { dinersReportText, feeName } from '../fees/feeWords';
 import AppText from '../kit/AppText';
 import Divider from '../kit/Divider';
+import FieldPair from '../kit/FieldPair';
 import FormField from '../kit/FormField';
 import GlyphButton from '../kit/GlyphButton';
 import Panel from '../kit/Panel';
 import TextLink from '../kit/TextLink';
-import AmountField from './AmountField';
-import FieldPair from './FieldPair';
 import { BLANK_OTHER_FEE } from './ownerForm';
 
 function dinersAmount({ evidence, currency }, type) {
@@ -19,13 +18,14 @@ function dinersAmount({ evidence, currency }, type) {
 }
 
 function FeeField({ type, restaurant, ...props }) {
+  const { mode } = FEE_TYPES.find((fee) => fee.type === type);
   return (
-    <AmountField
+    <FormField
       name={`fees.${type}.value`}
       label={feeName(type)}
       hint={dinersAmount(restaurant, type)}
-      mode={FEE_TYPES.find((fee) => fee.type === type).mode}
-      currency={restaurant.currency}
+      inputMode="decimal"
+      suffix={mode === 'flat' ? restaurant.currency : '%'}
       {...props}
     />
   );
@@ -48,6 +48,7 @@ function OtherFees({ control, restaurant }) {
       {fields.map(({ id }, index) => (
         <FieldPair
           key={id}
+          narrow
           action={
             <GlyphButton
               icon="trash"
@@ -61,12 +62,12 @@ function OtherFees({ control, restaurant }) {
             name={`otherFees.${index}.label`}
             label={t('label', { number: index + 1 })}
           />
-          <AmountField
+          <FormField
             control={control}
             name={`otherFees.${index}.value`}
             label={t('amount', { number: index + 1 })}
-            mode="flat"
-            currency={restaurant.currency}
+            inputMode="decimal"
+            suffix={restaurant.currency}
           />
         </FieldPair>
       ))}
@@ -78,9 +79,12 @@ function OtherFees({ control, restaurant }) {
 }
 
 export function ScoredFeeFields(props) {
-  const { t } = useTranslation('restaurant');
+  const { t } = useTranslation('owner');
   return (
-    <Panel title={t('fees.title')} icon="note">
+    <Panel title={t('restaurant:fees.title')} icon="note">
+      <AppText variant="small" tone="muted">
+        {t('feesHint')}
+      </AppText>
       <FieldPair>
         <FeeField type="service_charge" {...props} />
         <FeeField type="card_surcharge" {...props} />

@@ -1,6 +1,6 @@
 import { LIMITS } from '@fee-guide/rules';
 import { Fragment } from 'react';
-import { useController, useFieldArray } from 'react-hook-form';
+import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WEEK_FROM_MONDAY, weekdayName } from '../hours/hoursWords';
@@ -8,11 +8,11 @@ import AppText from '../kit/AppText';
 import ChipGroup from '../kit/ChipGroup';
 import ChoiceChip from '../kit/ChoiceChip';
 import Divider from '../kit/Divider';
+import FieldPair from '../kit/FieldPair';
 import FormField from '../kit/FormField';
 import GlyphButton from '../kit/GlyphButton';
 import Panel from '../kit/Panel';
 import TextLink from '../kit/TextLink';
-import FieldPair from './FieldPair';
 import { BLANK_SPAN } from './ownerForm';
 
 const DAY_STATES = ['open', 'closed', 'unknown'];
@@ -23,6 +23,7 @@ function SpanFields({ control, weekday, index, onRemove }) {
 
   return (
     <FieldPair
+      narrow
       action={
         onRemove && <GlyphButton icon="trash" label={t('remove', place)} onPress={onRemove} />
       }
@@ -94,12 +95,17 @@ function DayFields({ control, weekday, onCopy }) {
 
 export default function HoursFields({ form }) {
   const { t } = useTranslation('owner');
-  const [firstDay, ...otherDays] = WEEK_FROM_MONDAY;
+  const firstOpenDay = useWatch({
+    control: form.control,
+    name: 'days',
+    compute: (days) => WEEK_FROM_MONDAY.find((weekday) => days[weekday].state === 'open') ?? null,
+  });
 
-  function copyFirstDay() {
+  function copyFirstOpenDay() {
     const { days } = form.getValues();
-    for (const weekday of otherDays.filter((day) => days[day].state !== 'closed')) {
-      form.setValue(`days.${weekday}.spans`, days[firstDay].spans, { shouldDirty: true });
+    const takesCopy = (weekday) => weekday !== firstOpenDay && days[weekday].state !== 'closed';
+    for (const weekday of WEEK_FROM_MONDAY.filter(takesCopy)) {
+      form.setValue(`days.${weekday}.spans`, days[firstOpenDay].spans, { shouldDirty: true });
       form.setValue(`days.${weekday}.state`, 'open', { shouldDirty: true });
       form.clearErrors(`days.${weekday}`);
     }
@@ -116,7 +122,7 @@ export default function HoursFields({ form }) {
           <DayFields
             control={form.control}
             weekday={weekday}
-            onCopy={weekday === firstDay ? copyFirstDay : undefined}
+            onCopy={weekday === firstOpenDay ? copyFirstOpenDay : undefined}
           />
         </Fragment>
       ))}

@@ -10,6 +10,7 @@ import FormError from '../kit/FormError';
 import Page from '../kit/Page';
 import PillButton from '../kit/PillButton';
 import FormExit from '../navigation/FormExit';
+import { useKeptThroughSignIn } from '../navigation/useKeptThroughSignIn';
 import { ScoredFeeFields, WorthKnowingFields } from './FeeFields';
 import HoursFields from './HoursFields';
 import { ownerFormSchema, ownerFormValues, readHours } from './ownerForm';
@@ -30,6 +31,7 @@ export default function OwnerEditor({ restaurant, ...pageProps }) {
     resolver: zodResolver(ownerFormSchema(currency)),
     defaultValues: published,
   });
+  useKeptThroughSignIn(form);
   const { control } = form;
   const { errors, isSubmitting } = form.formState;
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');

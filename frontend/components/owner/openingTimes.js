@@ -4,9 +4,11 @@ import { parseClockTime } from '@fee-guide/rules';
 const EITHER_HALF = /^([1-9]|1[0-2])([:.,h ]?\d{2})?$/;
 const NAMES_HALF = /[ap]/i;
 
+const hourOf = (time) => Number(time.slice(0, 2));
+
 /** 'HH:mm' as text that reads back as the same time. */
 export function typedTime(time) {
-  const hour = Number(time.slice(0, 2));
+  const hour = hourOf(time);
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
@@ -23,5 +25,12 @@ function readTime(typed, otherEnd) {
 export function readSpan(span) {
   const opens = span.opens.trim();
   const closes = span.closes.trim();
-  return { opens: readTime(opens, closes), closes: readTime(closes, opens) };
+  const ends = { opens: readTime(opens, closes), closes: readTime(closes, opens) };
+
+  // "09:00" to "5" would be 20 hours, so the other half of the day is as likely.
+  const [from, to] = [ends.opens.time, ends.closes.time];
+  const overHalfADay = to < from && hourOf(from) - hourOf(to) < 12;
+  return overHalfADay && EITHER_HALF.test(closes)
+    ? { ...ends, closes: { error: 'am_or_pm' } }
+    : ends;
 }

@@ -69,6 +69,9 @@ test.each([
   ['9', '5', 'am_or_pm', 'am_or_pm'],
   ['10:00', '11:00', 'am_or_pm', 'am_or_pm'],
   ['5', '10pm', 'am_or_pm', '22:00'],
+  ['09:00', '5', '09:00', 'am_or_pm'],
+  ['17:00', '11:00', '17:00', 'am_or_pm'],
+  ['18:00', '12', '18:00', 'am_or_pm'],
   ['', '25', 'required', 'invalid_time'],
 ])('opening at %j and closing at %j reads as %s and %s', (opens, closes, ...expected) => {
   const ends = Object.values(readSpan({ opens, closes }));

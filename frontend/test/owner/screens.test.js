@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
+import { PASSWORD } from '../../api/standIn';
 import { expectText, press, type } from '../support/actions';
 import { setConnected } from '../support/device';
 import { createStandIn, renderApp } from '../support/renderApp';
@@ -46,7 +47,7 @@ describe('Claim listing', () => {
   });
 
   test.each([
-    [6, /^You can apply again from/],
+    [6, /^You can claim Test Kitchen 1 again from/],
     [8, 'Submit claim'],
   ])('%i days after a rejection it shows %s', async (days, text) => {
     api.addClaim(restaurant, user, rejectedDaysAgo(days));
@@ -118,6 +119,32 @@ describe('Owner dashboard', () => {
     expect(api.requests.findLast(({ route }) => route === PUBLISH).body).toEqual({
       fees: [{ type: 'service_charge', mode: 'percent', value: 4, partyMin: null, label: null }],
     });
+  });
+
+  test('what was typed survives having to sign in again', async () => {
+    await open('/owner');
+    await type('Corkage', '25');
+    api.data.sessions.clear();
+    await press('Publish');
+
+    await type('Email', user.email);
+    await type('Password', PASSWORD);
+    await press('Sign in');
+    expect(await screen.findByLabelText('Corkage')).toHaveDisplayValue('25');
+  });
+
+  test('copies the hours of the first open day, when Monday is closed', async () => {
+    restaurant.hours = [
+      { weekday: 1, opens: null, closes: null, closed: true },
+      { weekday: 2, opens: '17:00', closes: '23:00', closed: false },
+    ];
+    await open('/owner');
+    await press('Copy to all but closed days');
+    await press('Publish');
+
+    await waitFor(() => expect(restaurant.hours).toHaveLength(7));
+    const opening = restaurant.hours.map(({ opens }) => opens);
+    expect(opening).toEqual(['17:00', null, '17:00', '17:00', '17:00', '17:00', '17:00']);
   });
 
   test('starts from the server’s fees, not from a copy seen earlier', async () => {
