@@ -1,6 +1,8 @@
 import { notificationAsync } from 'expo-haptics';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { hoursFacts } from '../components/compare/rowFacts';
+import { openTab } from './support/actions';
 import { setConnected } from './support/device';
 import { createStandIn, renderApp } from './support/renderApp';
 
@@ -17,7 +19,7 @@ const tick = async (name) =>
 async function openCompare(api, names) {
   const app = await renderApp('/', { api });
   for (const name of names) await tick(name);
-  fireEvent.press(screen.getByRole('tab', { name: 'Compare' }));
+  await openTab('Compare');
   return app;
 }
 
@@ -75,6 +77,19 @@ test('tells verified, contradicted, unverified and unknown fees apart', async ()
   ]) {
     expect(await cell(label)).toBeOnTheScreen();
   }
+});
+
+test.each([
+  ['2027-01-09T19:00', 'Open now', 1],
+  ['2027-01-09T12:00', 'Closed now', 1],
+  ['2027-01-10T01:00', 'Open now', 0],
+  ['2027-01-10T02:00', 'Closed today', 0],
+])('at %s, a Saturday night with Sunday closed is "%s"', (clock, value, spans) => {
+  const hours = [
+    { weekday: 6, opens: '18:00', closes: '02:00', closed: false },
+    { weekday: 0, opens: null, closes: null, closed: true },
+  ];
+  expect(hoursFacts({ hours }, clock)).toMatchObject({ value, notes: { length: spans } });
 });
 
 test('estimates one subtotal in each restaurant’s own currency', async () => {

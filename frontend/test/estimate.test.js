@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { formatWithMask } from 'react-native-mask-input';
 import { amountMask } from '../components/estimate/amountMask';
+import { type } from './support/actions';
 import { setConnected } from './support/device';
 import { createStandIn, renderApp } from './support/renderApp';
 
@@ -13,7 +14,6 @@ async function openEstimate({ verified, ...listing }) {
   return renderApp(pathOf(restaurant), { api });
 }
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const expectLine = async (line) => expect(await screen.findByLabelText(line)).toBeOnTheScreen();
 
 test.each([
@@ -63,6 +63,7 @@ test.each([
 test.each([
   ['Subtotal', '1.250', /could mean thousands or decimals/],
   ['Party size', '0', /whole number from 1 to 50/],
+  ['Tip', '$5', /a percentage here, not an amount of money/],
   ['Tip', '101', /percentage from 0 to 100/],
 ])('%s %j gets a message and no total', async (label, text, message) => {
   await openEstimate({});

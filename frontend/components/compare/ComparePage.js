@@ -5,8 +5,8 @@ import { useComparison } from '../../api/comparison';
 import { useCompareSet } from '../../providers/CompareSetProvider';
 import Notice from '../kit/Notice';
 import Page from '../kit/Page';
-import PillButton from '../kit/PillButton';
 import QueryState from '../kit/QueryState';
+import RetryNotice from '../kit/RetryNotice';
 import { CompareTable } from './deferredTable';
 import TooFewSelected from './TooFewSelected';
 
@@ -35,14 +35,7 @@ export default function ComparePage() {
       <CompareTable restaurants={restaurants}>
         {restaurants.length < ids.length && !query.isFetching && <Notice text={t('missing')} />}
         {query.isError && !query.error.unreachable && (
-          <Notice text={t('notRefreshed')}>
-            <PillButton
-              compact
-              label={t('common:retry')}
-              busy={query.isFetching}
-              onPress={() => query.refetch()}
-            />
-          </Notice>
+          <RetryNotice text={t('notRefreshed')} busy={query.isFetching} onRetry={query.refetch} />
         )}
       </CompareTable>
     </Page>

@@ -1,6 +1,13 @@
 // What a cell says: its `value` (`small` or `faint` where it is no verified figure, and drawn as
 // `picture` where there is one), the `notes` under it, and any `dinersReport`.
-import { estimateBill, feeOf, openStatus, weekdayOf } from '@fee-guide/rules';
+import {
+  CHARGE_TYPES,
+  estimateBill,
+  feeOf,
+  hoursOn,
+  openStatus,
+  weekdayOf,
+} from '@fee-guide/rules';
 import i18n from '../../locales';
 import { formatMoney } from '../../utils/format';
 import { unverifiedOf } from '../estimate/unverifiedOf';
@@ -54,14 +61,15 @@ export function feeFacts(restaurant, type) {
 const keepTimesWhole = (line) => line.replace(/(\d) /g, '$1\u00a0');
 
 export function hoursFacts({ hours }, clock) {
-  const status = openStatusText(hours, clock);
+  const status = openStatus(hours, clock);
+  if (status === 'unknown')
+    return { value: openStatusText(hours, clock), small: true, faint: true };
+
+  const spans = hoursOn(hours, weekdayOf(clock)).filter((row) => !row.closed);
   return {
-    value: status,
+    value: t(status === 'closed' && spans.length === 0 ? 'now.closedToday' : `now.${status}`),
     small: true,
-    faint: openStatus(hours, clock) === 'unknown',
-    notes: dayHoursLines(hours, weekdayOf(clock))
-      .filter((line) => line !== status)
-      .map(keepTimesWhole),
+    notes: spans.length > 0 ? dayHoursLines(spans, weekdayOf(clock)).map(keepTimesWhole) : [],
   };
 }
 
@@ -74,6 +82,8 @@ export function totalFacts({ fees, currency }, bill) {
 
   return {
     value: formatMoney(total, currency),
+    // With no charge verified the total is only the subtotal, and must not look like the lowest bill.
+    faint: !CHARGE_TYPES.some((type) => feeOf(fees, type)),
     notes: leftOut.length > 0 ? [t('notIncluded', { fees: leftOut.join(', ') })] : [],
     dinersReport: contradicted.join('\n'),
   };

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useCompareSet } from '../../providers/CompareSetProvider';
-import { createColumnMotion } from './columnMotion';
 import { useTextScale } from '../../utils/useTextScale';
+import { createColumnMotion } from './columnMotion';
 
 // At the usual text size. Any narrower, and words would break in the middle.
 const NARROWEST_COLUMN = 92;

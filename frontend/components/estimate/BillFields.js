@@ -1,39 +1,33 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import FieldPair from '../kit/FieldPair';
+import FormField from '../kit/FormField';
 import ToggleSwitch from '../kit/ToggleSwitch';
-import AmountField from './AmountField';
+import SubtotalField from './SubtotalField';
 
 /** The fields of `useBillForm`. Without a `currency`, the subtotal shows no unit. */
 export default function BillFields({ control, currency }) {
   const { t } = useTranslation('estimate');
   return (
     <>
-      <AmountField
-        control={control}
-        name="subtotal"
-        label={t('subtotal')}
-        hint={t('subtotalHint')}
-        suffix={currency}
-      />
-      <View className="flex-row gap-3">
-        <AmountField
+      <SubtotalField control={control} currency={currency} />
+      <FieldPair narrow>
+        <FormField
           control={control}
           name="partySize"
-          selectTextOnFocus
           label={t('partySize')}
           inputMode="numeric"
-          className="flex-1"
+          selectTextOnFocus
         />
-        <AmountField
+        <FormField
           control={control}
           name="tipPct"
-          selectTextOnFocus
           label={t('tip')}
           suffix="%"
-          className="flex-1"
+          inputMode="decimal"
+          selectTextOnFocus
         />
-      </View>
+      </FieldPair>
       <Controller
         control={control}
         name="byCard"

@@ -1,11 +1,12 @@
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useMaskedInputProps } from 'react-native-mask-input';
 import FormField from '../kit/FormField';
 import { amountMask } from './amountMask';
 
-/** A form field that takes only a number. */
-export default function AmountField({ control, name, ...props }) {
-  const { field } = useController({ control, name });
+export default function SubtotalField({ control, currency }) {
+  const { t } = useTranslation('estimate');
+  const { field } = useController({ control, name: 'subtotal' });
   const { onChangeText } = useMaskedInputProps({
     value: field.value,
     mask: amountMask,
@@ -15,11 +16,13 @@ export default function AmountField({ control, name, ...props }) {
   return (
     <FormField
       control={control}
-      name={name}
+      name="subtotal"
+      label={t('subtotal')}
+      hint={t('subtotalHint')}
+      suffix={currency}
       inputMode="decimal"
       autoComplete="off"
       onChangeText={onChangeText}
-      {...props}
     />
   );
 }
