@@ -1,9 +1,8 @@
 import { eachScheme, expect, expectAccessible, PASSWORD, test } from './support/fixtures.js';
+import { button, field } from './support/locators.js';
 
 const NEW_PASSWORD = 'another long password';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, label) => page.getByLabel(label, { exact: true });
 const createSession = (api, email, password) =>
   api.call('POST', '/sessions', { body: { email, password } });
 

@@ -1,19 +1,19 @@
 import { distanceKm } from '@fee-guide/rules';
 
 import { eachScheme, expect, expectAccessible, HERE, test } from './support/fixtures.js';
+import { button, field } from './support/locators.js';
 
 const ADDRESS = '1 Invented St, Philadelphia, PA 19107';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shownRestaurant = async (page, api) => {
   await expect(page).toHaveURL(/\/restaurant\//);
   return api.restaurant({ id: page.url().split('/').at(-1) });
 };
 
 async function fillDetails(page, { name = 'Copper Ladle', address = ADDRESS } = {}) {
-  await page.getByLabel('Name', { exact: true }).fill(name);
-  await page.getByLabel('Cuisine', { exact: true }).fill('Thai');
-  await page.getByLabel('Address', { exact: true }).fill(address);
+  await field(page, 'Name').fill(name);
+  await field(page, 'Cuisine').fill('Thai');
+  await field(page, 'Address').fill(address);
 }
 
 test('Acceptance 2: an added restaurant appears in search with "Not enough data"', async ({

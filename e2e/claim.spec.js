@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shield = (page, name) => page.getByRole('img', { name });
 const dayChoice = (page, day, name) =>
   page.getByRole('radiogroup', { name: day }).getByRole('radio', { name });

@@ -1,4 +1,5 @@
 import { eachScheme, expect, expectAccessible, test } from './support/fixtures.js';
+import { field } from './support/locators.js';
 
 const NAMES = ['Copper Ladle', 'Juniper Table', 'Harbour Noodle', 'Little Saffron'];
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
@@ -91,14 +92,14 @@ test('one subtotal gives each total in its own currency, offline too', async ({
 
   await context.setOffline(true);
   await expect(page.getByText(/^Offline – last updated/).filter({ visible: true })).toBeVisible();
-  await page.getByLabel('Subtotal', { exact: true }).fill('2000');
+  await field(page, 'Subtotal').fill('2000');
 
   await expect(cell(page, 'Copper Ladle', 'Estimated total')).toContainText('$2,080.00');
   await expect(cell(page, 'Juniper Table', 'Estimated total')).toContainText('¥2,200');
 
   // A total too long for its column takes the whole width, under its restaurant's name.
   await page.setViewportSize({ width: 320, height: 640 });
-  await page.getByLabel('Subtotal', { exact: true }).fill('99000000');
+  await field(page, 'Subtotal').fill('99000000');
   const longTotal = cell(page, 'Copper Ladle', 'Estimated total');
   await expect(longTotal).toContainText('Copper Ladle$102,960,000.00');
 });
@@ -129,7 +130,7 @@ eachScheme(() => {
     await expectAccessible(page);
 
     await compare(page, names);
-    await page.getByLabel('Subtotal', { exact: true }).fill('100');
+    await field(page, 'Subtotal').fill('100');
     await expect(cell(page, 'Copper Ladle', 'Card surcharge')).toContainText('Diners report 3%');
     await expect(cell(page, 'Copper Ladle', 'Estimated total')).toContainText('$104.00');
     await expect(cell(page, 'Copper Ladle', 'Estimated total')).toContainText('Diners report 3%');

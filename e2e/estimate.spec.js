@@ -1,11 +1,11 @@
 import { eachScheme, expect, expectAccessible, test } from './support/fixtures.js';
+import { button, field } from './support/locators.js';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const line = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function openEstimate(page, { id }) {
   await page.goto(`/restaurant/${id}`);
-  await page.getByRole('button', { name: 'Estimate bill' }).click();
+  await button(page, 'Estimate bill').click();
 }
 
 test('Acceptance 9: 100 for a party of 6, by card and with no tip, comes to 121', async ({

@@ -4,6 +4,7 @@ import { runCli } from '../backend/test/support/serverProcess.js';
 import { FEATURED } from '../scripts/demo/restaurants.js';
 import { startDemo } from '../scripts/demo/server.js';
 import { expect, HERE, test } from './support/fixtures.js';
+import { button, field } from './support/locators.js';
 
 async function importText(server, command, text, ...options) {
   const file = test.info().outputPath(`${command}.csv`);
@@ -32,13 +33,13 @@ test('an imported address puts the pin on its building', async ({ page, server, 
   await importText(server, 'import-addresses', csv);
 
   await signIn(await api.signUp(), '/add-restaurant');
-  await page.getByLabel('Name', { exact: true }).fill('Sample Grill');
-  await page.getByLabel('Cuisine', { exact: true }).fill('Thai');
-  await page.getByLabel('Address', { exact: true }).fill('20 W 26th St, New York, NY 10010');
-  await page.getByRole('button', { name: 'Find on the map' }).click();
+  await field(page, 'Name').fill('Sample Grill');
+  await field(page, 'Cuisine').fill('Thai');
+  await field(page, 'Address').fill('20 W 26th St, New York, NY 10010');
+  await button(page, 'Find on the map').click();
   await expect(page.getByText('The pin is at this address.')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Confirm and add' }).click();
+  await button(page, 'Confirm and add').click();
   await expect(page).toHaveURL(/\/restaurant\//);
   const added = await api.restaurant({ id: page.url().split('/').at(-1) });
   expect(added).toMatchObject({ lat: 40.7441, lng: -73.99 });
