@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { client } from '../api/client';
+import { TAB_ROLE } from '../components/navigation/TabBar';
 import { startCrashReports } from '../crashReports';
 import { createStandIn, renderApp } from './support/renderApp';
 
@@ -55,7 +56,7 @@ test('without a DSN, a crash offers a way back and nothing is sent', async () =>
 
   fireEvent.press(screen.getByRole('button', { name: 'Go to Search' }));
 
-  expect(await screen.findByRole('tab', { name: 'Search', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Search', selected: true })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/');
   expect(network).not.toHaveBeenCalled();
 });

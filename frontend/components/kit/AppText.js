@@ -17,6 +17,7 @@ const TONES = {
   brand: 'text-brand',
   'on-brand': 'text-on-brand',
   error: 'text-error',
+  bar: 'text-bar',
   'on-bar': 'text-on-bar',
   'on-bar-active': 'text-on-bar-active',
 };

@@ -3,7 +3,7 @@ import { fieldErrorText } from '../../utils/errorText';
 import PillField from './PillField';
 
 /** A `PillField` bound to a react-hook-form field, whose error message is a code. */
-export default function FormField({ control, name, onEdit, ...props }) {
+export default function FormField({ control, name, error, onEdit, ...props }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
@@ -15,7 +15,7 @@ export default function FormField({ control, name, onEdit, ...props }) {
         onEdit?.(text);
       }}
       onBlur={onBlur}
-      error={fieldErrorText(fieldState.error?.message)}
+      error={error ?? fieldErrorText(fieldState.error?.message)}
       {...props}
     />
   );

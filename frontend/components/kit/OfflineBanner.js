@@ -5,6 +5,8 @@ import { formatMoment } from '../../utils/format';
 import AppText from './AppText';
 import Glyph from './Glyph';
 
+const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+
 /** Shows only while offline. `updatedAt` is when the data on the screen was fetched. */
 export default function OfflineBanner({ updatedAt, className = '' }) {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export default function OfflineBanner({ updatedAt, className = '' }) {
         className="flex-1"
       >
         {updatedAt
-          ? t('offline.bannerUpdated', { when: formatMoment(updatedAt) })
+          ? t('offline.bannerUpdated', { when: unbroken(formatMoment(updatedAt)) })
           : t('offline.banner')}
       </AppText>
     </View>

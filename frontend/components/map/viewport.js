@@ -6,7 +6,8 @@ export const PIN_SIZE = 44;
 const CLOSEST_KM_PER_POINT = 0.0003;
 const FARTHEST_KM_PER_POINT = 0.3;
 const SMALLEST_SPAN_KM = 0.4;
-const MARGIN = 56;
+const MARGIN = PIN_SIZE / 2 + 4;
+const CONTROLS_HEIGHT = 50;
 const LONGEST_SCALE_BAR = 110;
 
 export const zoomed = ({ middle, kmPerPoint }, factor) => ({
@@ -14,14 +15,19 @@ export const zoomed = ({ middle, kmPerPoint }, factor) => ({
   kmPerPoint: Math.max(CLOSEST_KM_PER_POINT, Math.min(FARTHEST_KM_PER_POINT, kmPerPoint / factor)),
 });
 
+/** The closest view that has every point's pin whole, and clear of the controls at the bottom. */
 export function fitting(points, { width, height }, smallestSpanKm = SMALLEST_SPAN_KM) {
   const { middle, widthKm, heightKm } = boundsOf(points);
   const scaleFor = (km, length) =>
     Math.max(km, smallestSpanKm) / Math.max(length - 2 * MARGIN, MARGIN);
-  return zoomed(
-    { middle, kmPerPoint: Math.max(scaleFor(widthKm, width), scaleFor(heightKm, height)) },
-    1,
+  const kmPerPoint = Math.max(
+    scaleFor(widthKm, width),
+    scaleFor(heightKm, height - CONTROLS_HEIGHT),
   );
+  const centred = zoomed({ middle, kmPerPoint }, 1);
+
+  const roomBelow = (height - heightKm / centred.kmPerPoint) / 2;
+  return dragged(centred, { dx: 0, dy: Math.min(0, roomBelow - MARGIN - CONTROLS_HEIGHT) });
 }
 
 export function toPanel(point, { middle, kmPerPoint }, { width, height }) {

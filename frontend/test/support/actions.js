@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../components/navigation/TabBar';
 
 // Each waits for its target, and then for the form validation that it sets off.
 
@@ -10,4 +11,4 @@ export const type = async (label, text) =>
 
 export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
-export const openTab = (name) => press(name, 'tab');
+export const openTab = (name) => press(new RegExp(`^${name}(,|$)`), TAB_ROLE);

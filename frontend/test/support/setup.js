@@ -19,6 +19,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-location', () => require('./device').location);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-haptics');
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
