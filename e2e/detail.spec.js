@@ -78,6 +78,19 @@ test('a row says what diners report, and opens the detail with one request', asy
   expect(apiCalls).toEqual([`GET /api/restaurants/${restaurant.id}`]);
 });
 
+test('a search row takes on the newer score that its detail showed', async ({ page, api }) => {
+  const restaurant = await api.addRestaurant();
+  await page.goto('/');
+  const row = page.getByRole('link', { name: /^Copper Ladle/ });
+  await expect(row).toContainText('Not enough data');
+
+  await api.verify(restaurant, { serviceChargePct: 4 });
+  await row.click();
+  await expect(page.getByRole('heading', { name: 'Verified fees add 4%' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(row).toContainText('Service 4%');
+});
+
 test('a link opens the detail with one request', async ({ page, api, apiCalls }) => {
   const restaurant = await api.addRestaurant();
   await page.goto(`/restaurant/${restaurant.id}`, { waitUntil: 'networkidle' });

@@ -18,12 +18,26 @@ export function saveSearchRows(rows) {
   showOnceStored(saveRestaurants(rows, Date.now()));
 }
 
+/** The device's copy of a restaurant and its search rows follow the newest answer. */
+function updateCopies(restaurant) {
+  showOnceStored(saveRestaurants([restaurant], Date.now()));
+
+  const updateRow = (row) =>
+    row.id === restaurant.id ? { ...row, ...restaurant, distanceKm: row.distanceKm } : row;
+  for (const search of queryClient.getQueryCache().findAll(SEARCHES)) {
+    const { data } = search.state;
+    const pages = data?.pages.map((page) => ({ ...page, items: page.items.map(updateRow) }));
+    // `setQueryData` would make the whole search count as freshly fetched.
+    if (pages) search.setState({ data: { ...data, pages } });
+  }
+}
+
 const restaurantQuery = (id) => ({
   queryKey: ['restaurant', id],
   async queryFn({ signal }) {
     try {
       const { data } = await client.get(`/restaurants/${encodeURIComponent(id)}`, { signal });
-      showOnceStored(saveRestaurants([data], Date.now()));
+      updateCopies(data);
       return data;
     } catch (error) {
       if (error.code === 'not_found') await showOnceStored(dropSavedRestaurant(id));
@@ -44,7 +58,7 @@ export function useSavedRestaurants() {
 }
 
 /**
- * Until the server answers, `data` is the device's copy if there is one, marked `fromDevice`.
+ * Until the server answers, `data` is the device's copy if there is one.
  * The copy of a restaurant seen only as a search row has no `evidence`.
  */
 export function useRestaurant(id) {
@@ -52,7 +66,7 @@ export function useRestaurant(id) {
   const saved = useSavedRestaurants().find((copy) => copy.id === id);
 
   if (query.data || !saved) return query;
-  return { ...query, data: saved, dataUpdatedAt: saved.fetchedAt, fromDevice: true };
+  return { ...query, data: saved, dataUpdatedAt: saved.fetchedAt };
 }
 
 /** Shows a restaurant from a reply on every screen, with no further request. */
@@ -61,14 +75,7 @@ export function storeRestaurant(restaurant) {
   // An answer that is still on its way was read before this change.
   queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, restaurant);
-  showOnceStored(saveRestaurants([restaurant], Date.now()));
-
-  const updateRow = (row) =>
-    row.id === restaurant.id ? { ...row, ...restaurant, distanceKm: row.distanceKm } : row;
-  queryClient.setQueriesData(SEARCHES, (search) => {
-    const pages = search?.pages.map((page) => ({ ...page, items: page.items.map(updateRow) }));
-    return search && { ...search, pages };
-  });
+  updateCopies(restaurant);
   // The order and the filters may no longer hold; Search fetches again when it is next shown.
   queryClient.invalidateQueries({ ...SEARCHES, refetchType: 'none' });
 }
