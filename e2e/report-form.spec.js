@@ -1,8 +1,5 @@
-import { addDays, utcDate } from '@fee-guide/rules';
-
+import { daysAgo } from './support/evidenceScene.js';
 import { expect, REPORT_CALLS, test } from './support/reporting.js';
-
-const daysAgo = (days) => addDays(utcDate(new Date()), -days);
 
 /** Counts the page's taps from now on, and the times that a field takes the keyboard. */
 async function countEffort(page) {

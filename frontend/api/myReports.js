@@ -1,12 +1,13 @@
-import { isExpired, utcDate } from '@fee-guide/rules';
+import { reportStanding, utcDate } from '@fee-guide/rules';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { deviceRecord, userFolder } from '../storage';
 import { client } from './client';
+import { allItems } from './pagedList';
 import { queryClient } from './queryClient';
 
-export const MAX_SAVED_REPORTS = 100;
+const MAX_SAVED_REPORTS = 100;
 
 const listKey = (userId) => ['me', 'reports', userId];
 const savedKey = (userId) => ['me', 'savedReports', userId];
@@ -55,18 +56,25 @@ export function useMyReports(userId, { enabled = true } = {}) {
     getNextPageParam: (page) => page.nextCursor,
   });
   const saved = useQuery({
+    enabled: Boolean(userId),
     queryKey: savedKey(userId),
     queryFn: savedRecord(userId).read,
     networkMode: 'always',
     staleTime: Infinity,
   }).data;
 
-  const fetched = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const fetched = useMemo(() => query.data && allItems(query.data), [query.data]);
   return {
     ...query,
     data: fetched ?? saved?.reports,
     dataUpdatedAt: fetched ? query.dataUpdatedAt : saved?.fetchedAt,
   };
+}
+
+/** What this device has of the user's reports, with no request. */
+export async function readKnownReports(userId) {
+  const list = queryClient.getQueryData(listKey(userId));
+  return list ? allItems(list) : ((await savedRecord(userId).read())?.reports ?? []);
 }
 
 /** Takes one report out of the list and puts `replacements` in, with no request. */
@@ -89,26 +97,19 @@ function replaceMyReport(userId, id, replacements) {
   }
 }
 
-function standingOf(report, effects) {
-  if (report.status === 'hidden') return 'hidden';
-  if (effects.some(({ effect }) => effect === 'own_listing')) return 'own_listing';
-  return isExpired(report.visitDate, utcDate(new Date())) ? 'expired' : 'counting';
-}
-
 export const removeMyReport = (userId, id) => replaceMyReport(userId, id, []);
 
 /** Takes the reply to a POST or PATCH. */
 export function storeMyReport(userId, { report, restaurant: { id, name, currency }, effects }) {
   if (report.status === 'deleted') return removeMyReport(userId, report.id);
-  const standing = standingOf(report, effects);
+  const ownListing = effects.some(({ effect }) => effect === 'own_listing');
+  const standing = reportStanding(report, { ownListing, today: utcDate(new Date()) });
   replaceMyReport(userId, report.id, [{ ...report, restaurant: { id, name, currency }, standing }]);
 }
 
-/** Adds a report that a refusal named to the list, unless that has a later revision. Gives the later. */
+/** Adds a report that a refusal named to the list, and gives its latest known revision. */
 export async function learnOfMyReport(userId, report, restaurant) {
-  const fetched = queryClient.getQueryData(listKey(userId))?.pages.flatMap((page) => page.items);
-  const reports = fetched ?? (await savedRecord(userId).read())?.reports;
-  const known = reports?.find(({ id }) => id === report.id);
+  const known = (await readKnownReports(userId)).find(({ id }) => id === report.id);
   if (known && known.revision >= report.revision) return known;
 
   storeMyReport(userId, { report, restaurant, effects: [] });

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { client } from './client';
 
-const allItems = ({ pages }) => pages.flatMap((page) => page.items);
+export const allItems = ({ pages }) => pages.flatMap((page) => page.items);
 
 /** A list of the API, read afresh each time it is opened. `data` is the items of every page so far. */
 export const usePagedList = (queryKey, path, params) =>

@@ -1,12 +1,12 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { client } from '../api/client';
+import { client, onRequestFailure } from '../api/client';
 import { dropSavedReports } from '../api/myReports';
 import { createReportQueue, EMPTY_SNAPSHOT } from '../queue/reportQueue';
 import { device, onChangeElsewhere } from '../storage';
 import { useAccount } from './AccountProvider';
 import { useConnection } from './ConnectionProvider';
-import { showQueueAnswer } from './showQueueAnswer';
+import { showQueueAnswer, tellOfHeldReports } from './showQueueAnswer';
 
 const clock = {
   now: () => Date.now(),
@@ -46,11 +46,14 @@ export default function ReportQueueProvider({ children }) {
     });
     const stops = [
       queue.onAnswer(showQueueAnswer),
+      onRequestFailure((error, request) => {
+        if (error.code === 'not_signed_in' && request.token === token) tellOfHeldReports(queue);
+      }),
       onChangeElsewhere(queue.refresh),
       () => appState.remove(),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [queue]);
+  }, [queue, token]);
 
   useEffect(() => {
     if (!queue || !online) return;

@@ -32,3 +32,9 @@ export function showQueueAnswer(news) {
   updateScreens(news);
   if (!news.awaited) tellDiner(news);
 }
+
+/** The sign-in has ended. Without a word, the waiting reports would vanish as if they were sent. */
+export function tellOfHeldReports(queue) {
+  const hasWaiting = queue.getSnapshot().entries.some(({ state }) => state === 'waiting');
+  if (hasWaiting && !queue.isAwaited()) showToast(t('toast.held'), t('toast.heldHint'));
+}

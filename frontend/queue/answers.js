@@ -1,4 +1,4 @@
-import { isCreation, sameFields, sameWish } from './entry.js';
+import { isCreation, isStored, sameFields, sameWish } from './entry.js';
 
 /** How long after it was given up on a request is assumed able to reach the server. */
 export const STRAGGLER_MS = 10 * 60_000;
@@ -23,7 +23,8 @@ function readReply(entry, { status, data }) {
 }
 
 function readFailure(entry, { status, details, retryAfter }, sentAt) {
-  if (status === 401) return { kind: 'signedOut' };
+  // A proxy's own 401 ends no sign-in, so nothing would ever release what it held.
+  if (details?.code === 'not_signed_in') return { kind: 'signedOut' };
   if (status === 429) return { kind: 'throttled', waitMs: (retryAfter ?? 0) * 1000 };
   if (status >= 500) return { kind: 'serverFault' };
   if (!details?.code) return { kind: 'unanswered' };
@@ -31,7 +32,7 @@ function readFailure(entry, { status, details, retryAfter }, sentAt) {
   const { code, fields = {}, report } = details;
   if (entry.intent === 'delete' && ['not_found', 'forbidden'].includes(code)) {
     const recheckAt = entry.unansweredAt + STRAGGLER_MS;
-    const mayYetArrive = entry.revision === null && sentAt < recheckAt;
+    const mayYetArrive = !isStored(entry) && sentAt < recheckAt;
     return mayYetArrive ? { kind: 'notYetStored', recheckAt } : { kind: 'deleted' };
   }
   if (code === 'report_changed' && report.revision !== entry.revision) {

@@ -32,7 +32,16 @@ export const sameFields = (a, b) => REPORT_FIELDS.every((field) => a[field] === 
 
 export const sameWish = (a, b) => a.intent === b.intent && sameFields(a.fields, b.fields);
 
-export const isCreation = (entry) => entry.intent === 'save' && entry.revision === null;
+export const isStored = (entry) => entry.revision !== null;
+
+export const isCreation = (entry) => entry.intent === 'save' && !isStored(entry);
+
+export const reportOf = ({ id, restaurant, revision, fields }) => ({
+  ...fields,
+  id,
+  restaurant,
+  revision,
+});
 
 export function newEntry({ id, restaurant, ...report }, userId, queuedAt) {
   return {
@@ -65,10 +74,11 @@ export const withEdit = (entry, report) => ({
 
 /** Null when the report never left the device, so that there is nothing to delete. */
 export function withDeletion(entry) {
-  if (entry.revision === null && entry.unansweredAt === null) return null;
+  if (!isStored(entry) && entry.unansweredAt === null) return null;
   return { ...entry, intent: 'delete', refusal: null };
 }
 
 /** Whether the server has said that this id can never hold the diner's report. */
-export const needsNewId = ({ refusal, revision }) =>
-  refusal?.code === 'report_id_taken' || (refusal?.code === 'not_found' && revision !== null);
+export const needsNewId = (entry) =>
+  entry.refusal?.code === 'report_id_taken' ||
+  (entry.refusal?.code === 'not_found' && isStored(entry));

@@ -8,6 +8,14 @@ export const PATIENCE_MS = 8_000;
 
 export const EMPTY_SNAPSHOT = { loaded: false, entries: [], unreadable: 0 };
 
+const queueName = (userId) => `${userFolder(userId)}queue`;
+
+/** Whether any account has left an entry on the device. It reads nobody's report. */
+export async function holdsEntries({ storage }) {
+  const anyEntry = new RegExp(`${queueName('[^/]+')}/`);
+  return (await storage.getAllKeys()).some((key) => anyEntry.test(key));
+}
+
 /** A clash with a report whose own change is still to be sent may yet clear by itself. */
 function withState(entry, all) {
   const rival = all.find(({ id }) => id === entry.refusal?.report?.id);
@@ -23,7 +31,7 @@ function withState(entry, all) {
  * device and rejects if it could not be written; `drain` then sends it.
  */
 export function createReportQueue({ userId, device, request, clock }) {
-  const name = `${userFolder(userId)}queue`;
+  const name = queueName(userId);
   const stored = createCollection(device, { name, ...ENTRY_FORMAT });
   const watchers = new Set();
   const answerListeners = new Set();
@@ -59,8 +67,10 @@ export function createReportQueue({ userId, device, request, clock }) {
     },
   });
 
+  const entryOf = (id) => snapshot.entries.find((entry) => entry.id === id);
+
   function outcomeSoFar(id) {
-    const entry = snapshot.entries.find((candidate) => candidate.id === id);
+    const entry = entryOf(id);
     if (!entry) return { state: 'sent' };
     if (entry.state === 'refused') return { state: 'refused', refusal: entry.refusal };
     return { state: sender.isTokenRefused() ? 'held' : 'waiting' };
@@ -94,7 +104,9 @@ export function createReportQueue({ userId, device, request, clock }) {
     pause: sender.pause,
     drain: sender.drain,
     sendAndWait,
+    isAwaited: () => waiters.size > 0,
     refresh,
+    entryOf,
     getSnapshot: () => snapshot,
     subscribe: listen(watchers),
     /** The listener gets `{ answer, sent, remaining, awaited }`; `remaining` is null when done. */

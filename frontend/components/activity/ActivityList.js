@@ -8,8 +8,8 @@ import { useQueueContents } from '../../providers/ReportQueueProvider';
 import { errorText } from '../../utils/errorText';
 import Notice from '../kit/Notice';
 import Page from '../kit/Page';
-import PillButton from '../kit/PillButton';
 import QueryState from '../kit/QueryState';
+import RetryNotice from '../kit/RetryNotice';
 import Spinner from '../kit/Spinner';
 import StateMessage from '../kit/StateMessage';
 import ActivityRow from './ActivityRow';
@@ -40,14 +40,12 @@ export default function ActivityList({ queue }) {
     <>
       {unreadable > 0 && <Notice className={inset} text={t('unreadable', { count: unreadable })} />}
       {mine.isError && !mine.isFetching && !mine.error.unreachable && mine.data && (
-        <Notice className={inset} tone="error" text={errorText(mine.error)}>
-          <PillButton
-            compact
-            variant="secondary"
-            label={t('common:retry')}
-            onPress={() => mine.refetch()}
-          />
-        </Notice>
+        <RetryNotice
+          className={inset}
+          tone="error"
+          text={errorText(mine.error)}
+          onRetry={mine.refetch}
+        />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { LIVE_DAYS } from '@fee-guide/rules';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isStored } from '../../queue/entry';
 import { formatDay } from '../../utils/format';
 import ReportAmounts from '../fees/ReportAmounts';
 import AppText from '../kit/AppText';
@@ -24,14 +25,17 @@ const STANDING_TAGS = {
 
 export default function ActivityRow({ row, onRemove }) {
   const { t } = useTranslation('activity');
-  const { report, standing, entry } = row;
+  const { report, standing, entry, hasLaterVisit } = row;
   const { restaurant } = report;
   const isRefused = standing === 'refused';
   const about = { name: restaurant.name, day: formatDay(report.visitDate) };
 
   const explanation = isRefused
-    ? refusalText(entry.refusal, entry.revision !== null)
-    : t(`explanation.${standing}`, { days: LIVE_DAYS, defaultValue: '' });
+    ? refusalText(entry.refusal, isStored(entry))
+    : t(`explanation.${hasLaterVisit ? 'laterVisit' : standing}`, {
+        days: LIVE_DAYS,
+        defaultValue: '',
+      });
 
   const action = (name, props) => (
     <PillButton

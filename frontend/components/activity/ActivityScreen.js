@@ -1,18 +1,23 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReportQueue } from '../../providers/ReportQueueProvider';
+import { holdsEntries } from '../../queue/reportQueue';
+import { device } from '../../storage';
+import Notice from '../kit/Notice';
 import Page from '../kit/Page';
 import StateMessage from '../kit/StateMessage';
 import ActivityList from './ActivityList';
 
-export default function ActivityScreen() {
+function GuestActivity() {
   const { t } = useTranslation('activity');
-  const queue = useReportQueue();
-  if (queue) return <ActivityList key={queue.userId} queue={queue} />;
+  const [holdsReports, setHoldsReports] = useState(false);
+  useFocusEffect(useCallback(() => void holdsEntries(device).then(setHoldsReports, () => {}), []));
 
   const signIn = () => router.push({ pathname: '/sign-in', params: { next: '/activity' } });
   return (
     <Page tab title={t('common:tabs.activity')}>
+      {holdsReports && <Notice icon="clock" text={t('guest.held')} />}
       <StateMessage
         icon="history"
         title={t('guest.title')}
@@ -21,4 +26,9 @@ export default function ActivityScreen() {
       />
     </Page>
   );
+}
+
+export default function ActivityScreen() {
+  const queue = useReportQueue();
+  return queue ? <ActivityList key={queue.userId} queue={queue} /> : <GuestActivity />;
 }

@@ -1,8 +1,19 @@
-import { reportOf } from '../report/submission';
+import { isStored, reportOf } from '../../queue/entry';
 
 const STATE_ORDER = ['refused', 'waiting'];
 
 const rank = ({ entry }) => (entry ? STATE_ORDER.indexOf(entry.state) : STATE_ORDER.length);
+
+/** Of rows that come latest first, marks the counting ones whose restaurant has a later one. */
+function withLaterVisits(rows) {
+  const visited = new Set();
+  return rows.map((row) => {
+    if (row.standing !== 'counting') return row;
+    const hasLaterVisit = visited.has(row.report.restaurant.id);
+    visited.add(row.report.restaurant.id);
+    return { ...row, hasLaterVisit };
+  });
+}
 
 /**
  * The queue's entries laid over the server's reports: what needs attention, what is waiting, then
@@ -17,15 +28,16 @@ export function activityRows(entries, reports) {
     .filter(({ id }) => !queuedIds.has(id))
     .map((report) => ({ report, standing: report.standing }));
 
-  return [...queued, ...stored].sort(
+  const rows = [...queued, ...stored].sort(
     (a, b) => rank(a) - rank(b) || b.report.visitDate.localeCompare(a.report.visitDate),
   );
+  return withLaterVisits(rows);
 }
 
 /** What removing a row means. Of a refused change to a stored report, only the change goes. */
 export function removalOf({ standing, entry }) {
   if (standing !== 'refused') return 'delete';
-  return entry.revision === null ? 'discard' : 'abandon';
+  return isStored(entry) ? 'abandon' : 'discard';
 }
 
 export function isEditable({ standing, entry }) {

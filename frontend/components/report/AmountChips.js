@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useTextScale } from '../../utils/useTextScale';
 import { feeAmount, feeName } from '../fees/feeWords';
 import ChipGroup from '../kit/ChipGroup';
 import ChoiceChip from '../kit/ChoiceChip';
@@ -10,8 +11,9 @@ const MARGINS = 61;
 
 /** Chips that do not fit one line are split evenly over two, rather than leaving one by itself. */
 function useChipClass(slots, count) {
-  const { width, fontScale } = useWindowDimensions();
-  if (slots * CHIP_WIDTH * fontScale <= width - MARGINS) return 'grow';
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
+  if (slots * CHIP_WIDTH * textScale <= width - MARGINS) return 'grow';
   return count > 6 ? 'min-w-[22%] grow' : 'min-w-[30%] grow';
 }
 

@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 import { draftsOf } from './drafts';
 import { formValuesOf } from './formValues';
 import ReportForm from './ReportForm';
-import { entryOf } from './submission';
+import { reportsOfRestaurant } from './submission';
 
 /** What a form opens with: the draft if one stands, else the report being edited, else nothing. */
 async function readStart(queue, { restaurant, report }) {
   const subject = report?.id ?? restaurant.id;
-  const found = await draftsOf(queue.userId).find(subject);
-  const refusalOf = (id) => entryOf(queue, id)?.refusal ?? null;
+  const [found] = await Promise.all([draftsOf(queue.userId).find(subject), queue.refresh()]);
+  const refusalOf = (id) => queue.entryOf(id)?.refusal ?? null;
   // A refused report that has since been mended or discarded takes its draft with it.
   const draft = found?.refusedId && !refusalOf(found.refusedId) ? null : found;
 
@@ -18,6 +18,7 @@ async function readStart(queue, { restaurant, report }) {
     restaurant,
     report,
     values: draft?.values ?? formValuesOf(report ?? { visitDate: localDate(new Date()) }),
+    earlierReports: await reportsOfRestaurant(queue, restaurant),
     fromDraft: Boolean(draft),
     refusedId: draft?.refusedId ?? null,
     refusal: refusalOf(draft?.refusedId ?? report?.id),

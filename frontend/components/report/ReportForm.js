@@ -13,7 +13,7 @@ import TextLink from '../kit/TextLink';
 import BillPanel from './BillPanel';
 import { effectsText } from './effectsText';
 import MorePanel from './MorePanel';
-import RefusalNotice from './RefusalNotice';
+import ObstacleNotice from './ObstacleNotice';
 import { reportHref, restaurantHref } from './reportHref';
 import SlipQuestion from './SlipQuestion';
 import { useAnchors } from './useAnchors';
@@ -29,9 +29,8 @@ export default function ReportForm({ queue, start, signedOut, updatedAt, onStart
   const home = report ? '/activity' : restaurantHref(restaurant);
 
   function finish({ state, reply }) {
-    if (state === 'held') {
-      return setHeld(true);
-    }
+    if (state === 'held') return setHeld(true);
+
     hapticSuccess();
     const detail = state === 'waiting' ? t('toast.waiting') : effectsText(reply?.effects ?? []);
     showToast(t('toast.thanks'), detail);
@@ -54,9 +53,10 @@ export default function ReportForm({ queue, start, signedOut, updatedAt, onStart
     router.replace({ pathname: '/sign-in', params: { next } });
   }
 
-  const mainAction = signedOut
-    ? { label: t('signedOut.action'), onPress: signIn }
-    : { label: t(report ? 'save' : 'submit'), onPress: submit };
+  const mainAction =
+    signedOut || held
+      ? { label: t('signedOut.action'), onPress: signIn }
+      : { label: t(report ? 'save' : 'submit'), onPress: submit };
 
   return (
     <Page
@@ -74,7 +74,7 @@ export default function ReportForm({ queue, start, signedOut, updatedAt, onStart
     >
       <FormProvider {...form}>
         <View ref={contentRef} className={`gap-3 ${sending || held ? 'pointer-events-none' : ''}`}>
-          {refusal && <RefusalNotice {...{ refusal, queue, draft, reportId, restaurant }} />}
+          <ObstacleNotice {...{ refusal, queue, draft, reportId, start }} />
           {start.fromDraft && (
             <View className="-my-2 flex-row flex-wrap items-center gap-x-2">
               <AppText variant="small" tone="muted" className="max-w-full">

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useMyReports } from '../../api/myReports';
 import { useRestaurant } from '../../api/restaurants';
 import { useQueueContents, useReportQueue } from '../../providers/ReportQueueProvider';
+import { reportOf } from '../../queue/entry';
 import Page from '../kit/Page';
 import QueryState from '../kit/QueryState';
 import Spinner from '../kit/Spinner';
 import StateMessage from '../kit/StateMessage';
 import RequireAccount from '../navigation/RequireAccount';
+import RestaurantState from '../restaurant/RestaurantState';
 import FormLoader from './FormLoader';
 import { restaurantHref } from './reportHref';
-import { reportOf } from './submission';
 
 function NewReport({ restaurantId, ...props }) {
   const { t } = useTranslation('report');
@@ -24,7 +25,7 @@ function NewReport({ restaurantId, ...props }) {
       updatedAt={query.dataUpdatedAt}
     >
       <Page title={t('title')} leave="close" backTo={restaurantHref({ id: restaurantId })}>
-        <QueryState query={query}>{() => <Spinner />}</QueryState>
+        <RestaurantState query={query}>{() => <Spinner />}</RestaurantState>
       </Page>
     </FormLoader>
   );

@@ -46,7 +46,8 @@ export const formValuesOf = (report) => ({
   note: report.note ?? '',
 });
 
-const isAnswered = (value) => value !== null && value !== '' && value.on !== false;
+const isAnswered = (value) =>
+  value !== null && value !== '' && (value.on !== false || value.paidCash);
 
 /** The `values` of one form, overruled wherever another's `answers` say something. */
 export const withAnswers = (values, answers) => ({

@@ -1,41 +1,42 @@
-import { needsNewId } from '../../queue/entry';
+import { readKnownReports } from '../../api/myReports';
+import { needsNewId, reportOf } from '../../queue/entry';
 import { newReportId } from '../../queue/newReportId';
 
-export const entryOf = (queue, id) => queue.getSnapshot().entries.find((entry) => entry.id === id);
-
-export const reportOf = ({ id, restaurant, revision, fields }) => ({
-  ...fields,
-  id,
-  restaurant,
-  revision,
-});
-
-/** The server cannot know of a report that is still waiting, so the one-a-day rule looks here. */
-function waitingReportOfSameDay(queue, { id, restaurant, visitDate }) {
-  const rival = queue
+const waitingReports = (queue) =>
+  queue
     .getSnapshot()
-    .entries.find(
-      (entry) =>
-        entry.id !== id &&
-        entry.intent === 'save' &&
-        entry.state === 'waiting' &&
-        entry.restaurant.id === restaurant.id &&
-        entry.fields.visitDate === visitDate,
-    );
-  return rival && reportOf(rival);
+    .entries.filter(({ intent, state }) => intent === 'save' && state === 'waiting')
+    .map(reportOf);
+
+/** The diner's editable reports of a restaurant, as far as this device knows without asking. */
+export async function reportsOfRestaurant(queue, restaurant) {
+  const stored = (await readKnownReports(queue.userId)).filter(
+    ({ id, status }) => status === 'active' && !queue.entryOf(id),
+  );
+  return [...waitingReports(queue), ...stored].filter(
+    (each) => each.restaurant.id === restaurant.id,
+  );
 }
+
+/** Another of `reports` that is of the same restaurant and day. */
+export const rivalOf = ({ id, restaurant, visitDate }, reports) =>
+  reports.find(
+    (other) =>
+      other.id !== id && other.restaurant.id === restaurant.id && other.visitDate === visitDate,
+  );
 
 /**
  * Puts a report in the queue; one with an `id` is an edit. Gives its `{ id }`, or a `{ refusal }`
  * when it was not queued.
  */
 export async function enqueue(queue, report) {
-  const rival = waitingReportOfSameDay(queue, report);
+  // The server cannot know of a report that is still waiting, so the one-a-day rule looks here.
+  const rival = rivalOf(report, waitingReports(queue));
   const code = 'already_reported';
   if (rival) return { refusal: { code, fields: { visitDate: code }, report: rival } };
 
   try {
-    const entry = entryOf(queue, report.id);
+    const entry = queue.entryOf(report.id);
     if (report.id && !(entry && needsNewId(entry))) {
       await queue.edit(report);
       return { id: report.id };

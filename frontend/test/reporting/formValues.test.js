@@ -3,7 +3,7 @@ import { formatWithMask } from 'react-native-mask-input';
 import { dateMask } from '../../components/report/dateMask';
 import { effectsText } from '../../components/report/effectsText';
 import { chosenRow, OFF_ROW, otherPresetAfter } from '../../components/report/feeRows';
-import { formValuesOf, readDate, readForm } from '../../components/report/formValues';
+import { formValuesOf, readDate, readForm, withAnswers } from '../../components/report/formValues';
 
 const TODAY = '2030-06-15';
 
@@ -106,4 +106,15 @@ test('the toast has a line for each thing that a report did', () => {
   expect(effectsText(effects)).toBe(
     'Now verified: card surcharge, tip presets\nDiffers from the verified amount: service charge',
   );
+});
+
+test('an earlier report takes over new answers, "Paid cash" too, and keeps the rest', () => {
+  const earlier = { visitDate: TODAY, serviceChargePct: 4, cardSurchargePct: 3, note: 'Lunch' };
+  const answers = {
+    ...formValuesOf({ visitDate: TODAY, tipLowPct: 18 }),
+    cardSurchargePct: { ...OFF_ROW, paidCash: true },
+  };
+
+  const { report } = read(withAnswers(formValuesOf(earlier), answers));
+  expect(report).toMatchObject({ ...earlier, cardSurchargePct: null, tipLowPct: 18 });
 });
