@@ -50,6 +50,6 @@ export const feeTagsText = (restaurant) =>
     .join(', ');
 
 /** A restaurant's fees at a glance, with how much of its score is verified. */
-export default function FeeTags({ restaurant, className }) {
-  return <TagList tags={tagsOf(restaurant)} className={className} />;
+export default function FeeTags({ restaurant }) {
+  return <TagList tags={tagsOf(restaurant)} />;
 }

@@ -38,6 +38,6 @@ export function reportPhrases(report, currency) {
   });
 }
 
-export default function ReportAmounts({ report, currency, className }) {
-  return <TagList tags={reportPhrases(report, currency)} className={className} />;
+export default function ReportAmounts({ report, currency }) {
+  return <TagList tags={reportPhrases(report, currency)} />;
 }

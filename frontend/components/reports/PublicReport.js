@@ -10,16 +10,16 @@ import TextLink from '../kit/TextLink';
 import FlagSheet from './FlagSheet';
 import ReportBody from './ReportBody';
 
-function FlagControl({ report }) {
+function FlagControl({ report, isOwn }) {
   const { t } = useTranslation('restaurant');
   const { user } = useAccount();
   const next = usePathname();
   const [step, setStep] = useState('idle');
 
-  if (step === 'flagged') {
+  if (isOwn || step === 'flagged') {
     return (
       <AppText variant="small" tone="muted">
-        {t('reports.flagged')}
+        {t(isOwn ? 'reports.own' : 'reports.flagged')}
       </AppText>
     );
   }
@@ -44,7 +44,7 @@ function FlagControl({ report }) {
   );
 }
 
-export default function PublicReport({ report, currency }) {
+export default function PublicReport({ report, currency, isOwn }) {
   const { t } = useTranslation('restaurant');
   const title = t('reports.visit', { day: formatDay(report.visitDate) });
 
@@ -55,7 +55,7 @@ export default function PublicReport({ report, currency }) {
           <AppText variant="label" level={2} className="flex-1">
             {title}
           </AppText>
-          <FlagControl report={report} />
+          <FlagControl report={report} isOwn={isOwn} />
         </View>
         <ReportBody report={report} currency={currency} />
       </View>

@@ -1,7 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useMyReports } from '../../api/myReports';
 import { usePublicReports } from '../../api/publicReports';
 import { useRestaurant } from '../../api/restaurants';
+import { useAccount } from '../../providers/AccountProvider';
 import AppText from '../kit/AppText';
 import Page from '../kit/Page';
 import PagedList from '../kit/PagedList';
@@ -14,6 +16,8 @@ export default function PublicReports() {
   const { id } = useLocalSearchParams();
   const restaurant = useRestaurant(id);
   const reports = usePublicReports(id);
+  // The list names no authors, so the diner's own reports are those that this device knows of.
+  const mine = useMyReports(useAccount().user?.id, { enabled: false }).data ?? [];
 
   const empty = (
     <StateMessage
@@ -36,7 +40,13 @@ export default function PublicReports() {
               {t('reports.intro', { name })}
             </AppText>
             <PagedList query={reports} empty={empty}>
-              {(report) => <PublicReport report={report} currency={currency} />}
+              {(report) => (
+                <PublicReport
+                  report={report}
+                  currency={currency}
+                  isOwn={mine.some((own) => own.id === report.id)}
+                />
+              )}
             </PagedList>
           </>
         )}

@@ -6,7 +6,7 @@ import { feeAmount, feeDetails, feeProvenance, recentDinersText } from '../fees/
 import TagList from '../fees/TagList';
 import AppText from '../kit/AppText';
 import Notice from '../kit/Notice';
-import { votesSummary } from './feeFacts';
+import { hasPlot, votesSummary } from './feeFacts';
 import VotesPlot from './VotesPlot';
 
 function Verified({ fee, currency }) {
@@ -36,7 +36,7 @@ function Unverified({ amounts: [newest, ...older], currency }) {
   return (
     <>
       <AppText variant="small" tone="muted">
-        {t('fees.needsOneMore')}
+        {t('fees.needsOneMore', { day: formatDay(newest.visitDate) })}
       </AppText>
       <TagList tags={tags} />
     </>
@@ -51,7 +51,7 @@ export default function FeeEvidence({ facts, summarise = votesSummary }) {
       {fee && <Verified fee={fee} currency={currency} />}
       {unverified.length > 0 && <Unverified amounts={unverified} currency={currency} />}
       {recent && <Notice tone="plain" icon="clock" title={recentDinersText(recent, currency)} />}
-      {days.length > 0 && <VotesPlot days={days} summary={summarise(facts)} />}
+      {hasPlot(facts) && <VotesPlot days={days} summary={summarise(facts)} />}
     </>
   );
 }

@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import Divider from '../kit/Divider';
 import Panel from '../kit/Panel';
 import TextLink from '../kit/TextLink';
-import { factsOf } from './feeFacts';
+import { factsOf, hasPlot } from './feeFacts';
 import FeeRow from './FeeRow';
 import TipPromptRows from './TipPromptRows';
 import { VotesLegend } from './VotesPlot';
 
 export default function FeesPanel({ restaurant }) {
   const { t } = useTranslation('restaurant');
-  const hasPlots = [...SCORING.scoredTypes, 'tip_prompt_high'].some(
-    (type) => restaurant.evidence?.votes[type],
+  const hasPlots = [...SCORING.scoredTypes, 'tip_prompt_high'].some((type) =>
+    hasPlot(factsOf(restaurant, type)),
   );
 
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../providers/ConnectionProvider';
 import { formatMoment } from '../../utils/format';
 import Notice from '../kit/Notice';
-import PillButton from '../kit/PillButton';
+import RetryNotice from '../kit/RetryNotice';
 
 /** What a reader should know before trusting the numbers below. */
 export default function ListingNotices({ query }) {
@@ -13,15 +13,12 @@ export default function ListingNotices({ query }) {
   return (
     <>
       {online && query.isError && (
-        <Notice icon="history" text={t('outdated', { when: formatMoment(query.dataUpdatedAt) })}>
-          <PillButton
-            compact
-            label={t('common:retry')}
-            busy={query.isFetching}
-            className="self-start"
-            onPress={() => query.refetch()}
-          />
-        </Notice>
+        <RetryNotice
+          icon="history"
+          text={t('outdated', { when: formatMoment(query.dataUpdatedAt) })}
+          busy={query.isFetching}
+          onRetry={query.refetch}
+        />
       )}
       {invented && <Notice icon="beaker" text={t('invented')} />}
       {!listed && <Notice icon="eye-closed" text={t('unlisted')} />}

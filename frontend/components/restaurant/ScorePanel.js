@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useTextScale } from '../../utils/useTextScale';
 import AppText from '../kit/AppText';
 import Divider from '../kit/Divider';
 import Panel from '../kit/Panel';
@@ -40,8 +41,8 @@ function Workings({ restaurant: { score, arithmetic, currency } }) {
 
 /** The shield, with the sum that gives its number. Other props go to the panel. */
 export default function ScorePanel({ restaurant, ...props }) {
-  const { width, fontScale } = useWindowDimensions();
-  const fitsBesideShield = width / fontScale >= NARROWEST_FOR_TWO_COLUMNS;
+  const fitsBesideShield =
+    useWindowDimensions().width / useTextScale() >= NARROWEST_FOR_TWO_COLUMNS;
   const disagreement = disagreementLine(restaurant);
 
   return (

@@ -39,7 +39,7 @@ function Lane({ lane, days, start }) {
   );
 }
 
-/** Votes by visit day: on the bar where they count, and off it where they don't. */
+/** Votes by visit day: on the bar where they agree, and off it where they don't. */
 export default function VotesPlot({ days, summary }) {
   const { t } = useTranslation('restaurant');
   const start = addDays(useWallClock().slice(0, 10), -LIVE_DAYS);

@@ -21,6 +21,9 @@ export function factsOf({ fees, unverified, evidence, currency }, type) {
 
 export const isKnown = ({ fee, unverified }) => Boolean(fee) || unverified.length > 0;
 
+/** A lone unverified report needs no plot: its date says it all. */
+export const hasPlot = ({ days, unverified }) => days.length > 0 && unverified.length !== 1;
+
 /** What a fee's plot shows, in words. */
 export function votesSummary({ type, currency, fee, dinerFee, days }) {
   const total = (lane) => days.reduce((sum, day) => sum + day[lane], 0);

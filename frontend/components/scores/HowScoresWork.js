@@ -1,9 +1,11 @@
 import {
   LIVE_DAYS,
   NEWCOMERS_TO_CHANGE,
+  OWNER_TOLERANCE,
   SCORING,
   SHIELD_BANDS,
   SMALLEST_GROUP,
+  TOLERANCE,
 } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +20,10 @@ const FIGURES = {
   liveDays: LIVE_DAYS,
   newcomers: NEWCOMERS_TO_CHANGE,
   smallestGroup: SMALLEST_GROUP,
+  // The rules count in hundredths.
+  percentTolerance: TOLERANCE.percent / 100,
+  flatTolerance: TOLERANCE.flat / 100,
+  ownerTolerance: OWNER_TOLERANCE / 100,
 };
 
 function Topic({ name, icon }) {

@@ -47,7 +47,11 @@ test('tells a verified 0 from an unverified amount and from an unknown fee', asy
 
   await expectText('1 of 4 fees verified · 1 more reported');
   expect(fee('Card surcharge').getByText('None')).toBeOnTheScreen();
-  expect(fee('Service charge').getByText(/^Unverified ×1/)).toBeOnTheScreen();
+  expect(
+    fee('Service charge').getByText(/^Unverified ×1 · \d+\s\w+ · needs one more/),
+  ).toBeOnTheScreen();
+  expect(fee('Service charge').queryByRole('img')).toBeNull();
+  expect(fee('Card surcharge').getByRole('img')).toBeOnTheScreen();
   expect(fee('Service charge').getByText('Not in the score')).toBeOnTheScreen();
   expect(fee('Tip prompt').getByText('Not yet reported')).toBeOnTheScreen();
 });
@@ -163,6 +167,7 @@ test('How scores work names its figures and takes no position', async () => {
 
   await expectText(/no position on tipping, or on what restaurants charge/);
   await expectText(/share of a bill of 50/);
+  await expectText(/within 0\.5 percentage points, or 1 currency unit/);
   await expectText(/above 18% takes off 2 points/);
   expect(screen.queryByText(/{{/)).toBeNull();
 });

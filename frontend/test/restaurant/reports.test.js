@@ -55,7 +55,19 @@ test('flagging a second time is no error', async () => {
   await expectText('Flagged');
 });
 
-test('flagging one’s own report says why not', async () => {
+test('a report that this device knows as one’s own is marked, and offers no flag', async () => {
+  const author = api.addUser();
+  api.addReport(restaurant, { serviceChargePct: 4 }, author);
+  api.addReport(restaurant, { serviceChargePct: 5 });
+  const app = await renderApp('/activity', { api, user: author });
+  await expectText('Counting');
+  await app.restart(`/restaurant/${restaurant.id}/reports`);
+
+  await expectText('Your report');
+  expect(screen.getAllByText('Flag')).toHaveLength(1);
+});
+
+test('flagging one’s own report from another device says why not', async () => {
   const author = api.addUser();
   api.addReport(restaurant, { serviceChargePct: 4 }, author);
   await flagAs(author);
