@@ -2,7 +2,7 @@ import { notificationAsync } from 'expo-haptics';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { hoursFacts } from '../components/compare/rowFacts';
-import { openTab } from './support/actions';
+import { openTab, press, type } from './support/actions';
 import { setConnected } from './support/device';
 import { createStandIn, renderApp } from './support/renderApp';
 
@@ -103,6 +103,20 @@ test('estimates one subtotal in each restaurant’s own currency', async () => {
   expect(await cell(/^Copper Ladle, Estimated total: \$2,200\.00/)).toBeOnTheScreen();
   expect(await cell(/^Juniper Table, Estimated total: ¥2,200,/)).toBeOnTheScreen();
   expect(screen.getByText(/Nothing is converted/)).toBeOnTheScreen();
+});
+
+test('keeps the subtotal while one of two restaurants is swapped for another', async () => {
+  const { api } = town();
+  await openCompare(api, NAMES.slice(0, 2));
+  await type('Subtotal', '50');
+  await press('Remove Juniper Table');
+  await press('Go to Search');
+  await tick('Harbour Noodle');
+  await openTab('Compare');
+
+  const total = /^Harbour Noodle, Estimated total: \$50\.00, No charge verified yet/;
+  expect(await cell(total)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Subtotal')).toHaveDisplayValue('50');
 });
 
 test('removes a column by its button or by a swipe, but not by a nudge', async () => {

@@ -1,8 +1,10 @@
+import { currencyDecimals } from '@fee-guide/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useComparison } from '../../api/comparison';
 import { useCompareSet } from '../../providers/CompareSetProvider';
+import { useBillForm } from '../estimate/useBillForm';
 import Notice from '../kit/Notice';
 import Page from '../kit/Page';
 import QueryState from '../kit/QueryState';
@@ -10,11 +12,19 @@ import RetryNotice from '../kit/RetryNotice';
 import { CompareTable } from './deferredTable';
 import TooFewSelected from './TooFewSelected';
 
+/** The subtotal is read once, in the finest currency, so that it is one number in every column. */
+const finestCurrency = (restaurants) =>
+  restaurants
+    .map(({ currency }) => currency)
+    .sort((a, b) => currencyDecimals(b) - currencyDecimals(a))[0];
+
 export default function ComparePage() {
   const { t } = useTranslation('compare');
   const { ids, remove } = useCompareSet();
   const { query, restaurants, goneIds } = useComparison(ids, { enabled: useIsFocused() });
   const updatedAt = restaurants[0] && Math.min(...restaurants.map((copy) => copy.fetchedAt));
+  // Held above the table, which goes while one of two restaurants is being swapped for another.
+  const billForm = useBillForm(finestCurrency(restaurants));
 
   const [goneId] = goneIds;
   useEffect(() => {
@@ -32,7 +42,7 @@ export default function ComparePage() {
 
   return (
     <Page tab scroll={false} title={t('title')} updatedAt={updatedAt}>
-      <CompareTable restaurants={restaurants}>
+      <CompareTable restaurants={restaurants} billForm={billForm}>
         {restaurants.length < ids.length && !query.isFetching && <Notice text={t('missing')} />}
         {query.isError && !query.error.unreachable && (
           <RetryNotice text={t('notRefreshed')} busy={query.isFetching} onRetry={query.refetch} />

@@ -17,7 +17,7 @@ const FEES = FEE_TYPES.map(({ type }) => type).filter((type) => !WORTH_KNOWING.i
 const ROOM_ABOVE_KEYBOARD = 48;
 
 /** `children` are notices, shown above the first row. */
-export default function CompareTable({ restaurants, children }) {
+export default function CompareTable({ restaurants, billForm, children }) {
   const { t } = useTranslation('compare');
   const { columns, stacked, measure } = useColumns(restaurants);
   const clock = useWallClock();
@@ -62,7 +62,7 @@ export default function CompareTable({ restaurants, children }) {
               factsOf={(restaurant) => hoursFacts(restaurant, clock)}
             />
           </Panel>
-          <SharedEstimate columns={columns} />
+          <SharedEstimate columns={columns} billForm={billForm} />
           <AppText variant="small" tone="muted" className="text-center">
             {t('swipeHint')}
           </AppText>

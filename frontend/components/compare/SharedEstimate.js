@@ -1,22 +1,17 @@
-import { currencyDecimals } from '@fee-guide/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import BillFields from '../estimate/BillFields';
-import { useBillForm } from '../estimate/useBillForm';
+import { useTypedBill } from '../estimate/useBillForm';
 import AppText from '../kit/AppText';
 import Panel from '../kit/Panel';
 import CompareRow from './CompareRow';
 import { totalFacts } from './rowFacts';
 
-const mostDecimalsFirst = (a, b) => currencyDecimals(b) - currencyDecimals(a);
-
-export default function SharedEstimate({ columns }) {
+export default function SharedEstimate({ columns, billForm }) {
   const { t } = useTranslation('compare');
-  const currencies = [...new Set(columns.map(({ restaurant }) => restaurant.currency))];
-  const mixed = currencies.length > 1;
-  // The subtotal is read once, so that it is the same number in every column.
-  const [currency] = currencies.sort(mostDecimalsFirst);
-  const { control, bill, invalid } = useBillForm(currency);
+  const { control, currency } = billForm;
+  const { bill, invalid } = useTypedBill(billForm);
+  const mixed = columns.some(({ restaurant }) => restaurant.currency !== currency);
 
   return (
     <Panel flush icon="log" title={t('estimate')}>

@@ -80,11 +80,16 @@ export function totalFacts({ fees, currency }, bill) {
     .filter((line) => line.dinersReport !== null)
     .map(({ kind }) => dotted(feeName(kind), dinersReportText(feeOf(fees, kind), currency)));
 
+  // With no charge verified the total must not pass for the lowest bill.
+  const bare = !CHARGE_TYPES.some((type) => feeOf(fees, type));
+
   return {
     value: formatMoney(total, currency),
-    // With no charge verified the total is only the subtotal, and must not look like the lowest bill.
-    faint: !CHARGE_TYPES.some((type) => feeOf(fees, type)),
-    notes: leftOut.length > 0 ? [t('notIncluded', { fees: leftOut.join(', ') })] : [],
+    faint: bare,
+    notes: [
+      bare && t('noChargeVerified'),
+      leftOut.length > 0 && t('notIncluded', { fees: leftOut.join(', ') }),
+    ].filter(Boolean),
     dinersReport: contradicted.join('\n'),
   };
 }

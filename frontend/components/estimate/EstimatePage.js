@@ -9,19 +9,20 @@ import RestaurantState from '../restaurant/RestaurantState';
 import BillBreakdown from './BillBreakdown';
 import BillFields from './BillFields';
 import NotIncluded from './NotIncluded';
-import { useBillForm } from './useBillForm';
+import { useBillForm, useTypedBill } from './useBillForm';
 
 function Calculator({ restaurant }) {
   const { t } = useTranslation('estimate');
   const { name, fees, currency } = restaurant;
-  const { control, bill, invalid } = useBillForm(currency);
+  const form = useBillForm(currency);
+  const { bill, invalid } = useTypedBill(form);
   const estimate = bill && estimateBill({ fees, currency, ...bill });
 
   return (
     <>
       <AppText variant="label">{name}</AppText>
       <Panel icon="pencil" title={t('bill')}>
-        <BillFields control={control} currency={currency} />
+        <BillFields control={form.control} currency={currency} />
       </Panel>
       <Panel icon="log" title={t('estimate')}>
         {estimate ? (

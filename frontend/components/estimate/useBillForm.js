@@ -28,7 +28,6 @@ const typedBillSchema = (currency) =>
     tipPct: typed('tipPct', { whenBlank: 0 }),
   });
 
-/** `bill` follows the typing. It is null without a subtotal, and while an entry is `invalid`. */
 export function useBillForm(currency) {
   const schema = useMemo(() => typedBillSchema(currency), [currency]);
   const { control } = useForm({
@@ -37,7 +36,11 @@ export function useBillForm(currency) {
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,
   });
-  const { success, data } = schema.safeParse(useWatch({ control }));
+  return { control, schema, currency };
+}
 
-  return { control, invalid: !success, bill: success && data.subtotal !== null ? data : null };
+/** `bill` follows the typing. It is null without a subtotal, and while an entry is `invalid`. */
+export function useTypedBill({ control, schema }) {
+  const { success, data } = schema.safeParse(useWatch({ control }));
+  return { invalid: !success, bill: success && data.subtotal !== null ? data : null };
 }
