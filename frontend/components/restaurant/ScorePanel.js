@@ -27,13 +27,16 @@ function Arithmetic({ lines, currency }) {
 
 function Workings({ restaurant: { score, arithmetic, currency } }) {
   const { t } = useTranslation('restaurant');
+  const hasSum = arithmetic.lines.length > 1;
   return (
     <View className="gap-1.5">
       <Divider />
-      {score === null ? (
-        <AppText variant="small">{t('score.howToStart')}</AppText>
-      ) : (
+      {hasSum ? (
         <Arithmetic lines={arithmetic.lines} currency={currency} />
+      ) : (
+        <AppText variant="small">
+          {t(score === null ? 'score.howToStart' : 'score.untouched', { score })}
+        </AppText>
       )}
     </View>
   );

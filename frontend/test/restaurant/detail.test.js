@@ -46,6 +46,7 @@ test('tells a verified 0 from an unverified amount and from an unknown fee', asy
   await open(restaurant);
 
   await expectText('1 of 4 fees verified · 1 more reported');
+  await expectText('Scores start at 100, and no verified fee lowers this one.');
   expect(fee('Card surcharge').getByText('None')).toBeOnTheScreen();
   expect(
     fee('Service charge').getByText(/^Unverified ×1 · \d+\s\w+ · needs one more/),
