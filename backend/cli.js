@@ -28,5 +28,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   console.error(`error: ${explain(error)}`);
-  process.exitCode = 1;
+  // `pg` leaves a socket open when it has no password to give, which would hold us for a minute.
+  process.stdout.write('', () => process.stderr.write('', () => process.exit(1)));
 }

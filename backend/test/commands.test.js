@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { existsSync, statSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import { sqliteFile } from '../database/connection.js';
@@ -74,6 +76,26 @@ describe('serve fails in one line', () => {
     const result = await runCli(['serve'], { DATABASE_URL: 'postgres://me:se#cret@127.0.0.1/db' });
     assertFailsInOneLine(result, /URL cannot be read/);
     assert.doesNotMatch(result.stderr, /cret/);
+  });
+
+  it('on a missing password that PostgreSQL still waits for', { timeout: 60_000 }, async (t) => {
+    const asks = (step, text) => {
+      const message = Buffer.concat([Buffer.from('R\0\0\0\0\0\0\0\0'), Buffer.from(text)]);
+      message.writeInt32BE(message.length - 1, 1);
+      message.writeInt32BE(step, 5);
+      return message;
+    };
+    const replies = [asks(10, 'SCRAM-SHA-256\0\0'), asks(11, 'r=nonce,s=c2FsdA==,i=4096')];
+    const postgres = createServer((socket) => {
+      socket.on('data', () => socket.write(replies.shift() ?? '')).on('error', () => {});
+      t.after(() => socket.destroy());
+    });
+    await once(postgres.listen(0, '127.0.0.1'), 'listening');
+    t.after(() => postgres.close());
+
+    const DATABASE_URL = `postgres://me@127.0.0.1:${postgres.address().port}/db`;
+    const env = { DATABASE_URL, PGPASSWORD: '', PGPASSFILE: path.join(api.env.DATA_DIR, 'none') };
+    assertFailsInOneLine(await runCli(['serve'], env), /wants a password/);
   });
 
   it('on a database that cannot hold every name', { skip: skipWithoutPostgres }, async (t) => {
