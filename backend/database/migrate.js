@@ -24,12 +24,10 @@ export async function migrate(db, migrations) {
   const known = migrations ?? (await loadMigrations());
 
   await inTransaction(db, async (trx) => {
-    if (isPostgres(trx)) {
-      await checkEncoding(trx);
-      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
-    }
+    if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
 
     const applied = await appliedNames(trx);
+    if (isPostgres(trx) && applied.length === 0) await checkEncoding(trx);
     const unknown = applied.find((name) => !known.some((migration) => migration.name === name));
     if (unknown) {
       throw new Error(
@@ -55,7 +53,8 @@ export async function withMigratedDatabase(settings, work = () => {}) {
   }
 }
 
-// SQL_ASCII stores any bytes. Another encoding would fail on the first name that it cannot hold.
+// SQL_ASCII stores any bytes. Another encoding would fail on the first name that it cannot hold,
+// so a new database is refused. One that is already in use still opens.
 async function checkEncoding(trx) {
   const [{ server_encoding: encoding }] = (await sql`show server_encoding`.execute(trx)).rows;
   if (!['UTF8', 'SQL_ASCII'].includes(encoding)) {

@@ -7,7 +7,7 @@ import { openDatabase, sqliteFile } from '../database/connection.js';
 import { loadMigrations, migrate } from '../database/migrate.js';
 import { readSettings } from '../settings.js';
 import { readContents } from './support/contents.js';
-import { createStorage, describeOnEachEngine } from './support/engines.js';
+import { createStorage, describeOnEachEngine, skipWithoutPostgres } from './support/engines.js';
 import { runCli } from './support/serverProcess.js';
 
 const RELEASED = await loadMigrations();
@@ -89,3 +89,21 @@ it('a new SQLite file that another process is setting up is waited for', async (
   await Promise.all([migrate(db, RELEASED), nextTurn().then(() => other.close())]);
   assert.deepEqual((await sql`pragma journal_mode`.execute(db)).rows, [{ journal_mode: 'wal' }]);
 });
+
+it(
+  'LATIN1 is refused for a new database, but not for one in use',
+  { skip: skipWithoutPostgres },
+  async (t) => {
+    const storage = await createStorage('postgres', "encoding 'LATIN1' template template0");
+    const db = openDatabase(readSettings(storage.env));
+    t.after(() => db.destroy().then(storage.remove));
+    await assert.rejects(migrate(db), /LATIN1.*UTF8/);
+    assert.deepEqual(await readContents(db), {});
+
+    const [first] = RELEASED;
+    await first.up(db);
+    await sql`create table migrations as select cast(${first.name} as text) as name`.execute(db);
+    await migrate(db);
+    assert.equal((await readContents(db)).migrations.length, RELEASED.length);
+  },
+);
