@@ -23,7 +23,6 @@ export default function Page({
   leave = 'back',
   backTo,
   onLeave = () => goBack(backTo),
-  action,
   scroll = true,
   scrollRef,
   footer,
@@ -47,7 +46,7 @@ export default function Page({
     >
       <View className={COLUMN}>
         {title !== undefined && (
-          <PageHeader title={title} leave={tab ? null : leave} onLeave={onLeave} action={action} />
+          <PageHeader title={title} leave={tab ? null : leave} onLeave={onLeave} />
         )}
         <OfflineBanner
           updatedAt={updatedAt}

@@ -5,7 +5,7 @@ import GlyphButton from './GlyphButton';
 
 const LEAVE_ICONS = { back: 'chevron-left', close: 'x' };
 
-export default function PageHeader({ title, leave, onLeave, action }) {
+export default function PageHeader({ title, leave, onLeave }) {
   const { t } = useTranslation();
   return (
     <View className="min-h-14 flex-row items-center px-4 py-1.5">
@@ -27,7 +27,6 @@ export default function PageHeader({ title, leave, onLeave, action }) {
       >
         {title}
       </AppText>
-      {action}
     </View>
   );
 }

@@ -8,15 +8,7 @@ import Tappable from './Tappable';
 const BAND = 'min-h-11 flex-row items-center gap-2.5 bg-band px-3.5 py-2';
 
 /** A white panel, under a tinted band when it has a `title`. `flush` drops the body's padding. */
-export default function Panel({
-  title,
-  icon,
-  foldable,
-  startOpen = false,
-  flush,
-  className = '',
-  children,
-}) {
+export default function Panel({ title, icon, foldable, startOpen = false, flush, children }) {
   const [open, setOpen] = useState(startOpen);
 
   const heading = (
@@ -29,7 +21,7 @@ export default function Panel({
   );
 
   return (
-    <View className={`overflow-hidden rounded-panel bg-panel ${className}`} style={PANEL_SHADOW}>
+    <View className="overflow-hidden rounded-panel bg-panel" style={PANEL_SHADOW}>
       {title && !foldable && <View className={BAND}>{heading}</View>}
       {title && foldable && (
         <Tappable aria-expanded={open} onPress={() => setOpen(!open)} className={BAND}>

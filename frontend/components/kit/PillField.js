@@ -23,7 +23,6 @@ export default function PillField({
   password,
   multiline,
   disabled,
-  onFocus,
   onBlur,
   className = '',
   ...inputProps
@@ -60,10 +59,7 @@ export default function PillField({
           placeholderTextColor={palette.muted}
           cursorColor={palette.brand}
           className={`min-w-0 flex-1 px-0 py-2.5 font-regular text-[1rem] text-ink web:outline-none ${multiline ? 'min-h-24' : 'min-h-11'}`}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

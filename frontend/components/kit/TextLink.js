@@ -3,14 +3,14 @@ import AppText from './AppText';
 import Tappable from './Tappable';
 
 /** Underlined text: a link with `href`, a button with `onPress`. */
-export default function TextLink({ label, href, tone = 'brand', className = '', ...props }) {
+export default function TextLink({ label, href, className = '', ...props }) {
   return (
     <Tappable
       className={`max-w-full justify-center ${className}`}
       {...(href && { role: 'link', onPress: () => router.push(href) })}
       {...props}
     >
-      <AppText variant="small" tone={tone} className="underline">
+      <AppText variant="small" tone="brand" className="underline">
         {label}
       </AppText>
     </Tappable>

@@ -6,6 +6,8 @@ import AppText from './AppText';
 import { KeyboardStickyView } from './keyboard';
 
 const ABOVE_TABS_AND_FOOTERS = 84;
+// On the web, the library's container hands taps back to its child, whatever lies above it says.
+const TOAST_STYLE = { ...PANEL_SHADOW, pointerEvents: 'none' };
 
 function renderToast({ isVisible, text1: title, text2: detail }) {
   if (!isVisible) return null;
@@ -13,7 +15,7 @@ function renderToast({ isVisible, text1: title, text2: detail }) {
     <View
       role="alert"
       className="mx-4 max-w-[420px] rounded-[20px] bg-brand px-5 py-3"
-      style={PANEL_SHADOW}
+      style={TOAST_STYLE}
     >
       <AppText variant="label" tone="on-brand" className="text-center">
         {title}

@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/locators.js';
 
 test('Back and reload ask before typed text is lost', async ({ page, api, signIn }) => {
   const detail = `/restaurant/${(await api.addRestaurant()).id}`;
@@ -25,6 +24,15 @@ test('Back and reload ask before typed text is lost', async ({ page, api, signIn
   await goBackAndAnswer('Discard');
   await expect(page).toHaveURL(detail);
   await expect(button(page, 'Report fees')).toBeVisible();
+});
+
+test('a toast lets taps through', async ({ page, api, signIn }) => {
+  await signIn(await api.signUp(), '/account');
+  await button(page, 'Sign out').click();
+  const takesTaps = await page
+    .getByRole('alert')
+    .evaluate((toast) => getComputedStyle(toast).pointerEvents !== 'none');
+  expect(takesTaps).toBe(false);
 });
 
 test('signing out in one tab signs out the others', async ({ page, context, api, signIn }) => {
