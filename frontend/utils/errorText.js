@@ -2,7 +2,8 @@ import { LIMITS } from '@fee-guide/rules';
 import i18n from '../locales';
 
 /** A failed request in words. */
-export const errorText = (error) => i18n.t([`errors:api.${error?.code}`, 'errors:api.unknown']);
+export const errorText = (error) =>
+  i18n.t([`errors:api.${error?.code}`, 'errors:api.unknown'], { replace: LIMITS });
 
 /** A field's error code, from a schema or from the API, in words. */
 export const fieldErrorText = (code) =>

@@ -37,6 +37,10 @@ test.each([
   expect(errorText(error)).toBe(errors.api[expected.code]);
 });
 
+test('a refusal names the limit of the rules', () => {
+  expect(errorText({ code: 'claim_cooldown' })).toMatch('again 7 days after');
+});
+
 test('an unknown failure gets plain words, never its raw message', () => {
   expect(errorText(new TypeError('x is undefined'))).toBe(errors.api.unknown);
 });
