@@ -4,12 +4,12 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
-import os from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-const root = fileURLToPath(new URL('..', import.meta.url));
-const frontend = path.join(root, 'frontend');
+import { EXPO_ENV, ROOT } from './support/run.js';
+import { makeScratch } from './support/scratch.js';
+
+const frontend = path.join(ROOT, 'frontend');
 const expoCli = createRequire(path.join(frontend, 'package.json')).resolve('expo/bin/cli');
 
 const STAND_IN = 'api/standIn/';
@@ -35,7 +35,7 @@ const SAMPLE_SETTINGS = {
 const read = (...parts) => fs.readFileSync(path.join(...parts), 'utf8');
 
 function expo(cwd, args, settings = {}) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
+  const env = { ...process.env, ...EXPO_ENV, ...settings };
   return execFileSync(process.execPath, [expoCli, ...args], {
     cwd,
     env,
@@ -74,7 +74,7 @@ function prebuildCopy(project) {
   for (const entry of ['package.json', 'app.config.js', 'assets', 'theme']) {
     fs.cpSync(path.join(frontend, entry), path.join(project, entry), { recursive: true });
   }
-  fs.symlinkSync(path.join(root, 'node_modules'), path.join(project, 'node_modules'), 'junction');
+  fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'), 'junction');
   expo(project, ['prebuild', '--no-install'], SAMPLE_SETTINGS);
 }
 
@@ -130,13 +130,9 @@ function checkIos(project) {
   console.log(`ios asks for: ${IOS_PERMISSIONS.join(', ')}`);
 }
 
-const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'fee-guide-native-'));
-try {
-  const project = path.join(scratch, 'project');
-  prebuildCopy(project);
-  checkAndroid(project);
-  checkIos(project);
-  checkBundles(path.join(scratch, 'bundles'));
-} finally {
-  fs.rmSync(scratch, { recursive: true, force: true });
-}
+const { folder } = makeScratch('native');
+const project = path.join(folder, 'project');
+prebuildCopy(project);
+checkAndroid(project);
+checkIos(project);
+checkBundles(path.join(folder, 'bundles'));

@@ -43,4 +43,7 @@ const SHIELD_COLORS = {
   red: { fill: '#b91c1c', text: '#ffffff' },
 };
 
-module.exports = { PALETTES: { light, dark }, SHIELD_COLORS };
+const PALETTES = { light, dark };
+
+// Plain names only, or Node finds nothing here for an `import` to take.
+module.exports = { PALETTES, SHIELD_COLORS };
