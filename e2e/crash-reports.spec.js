@@ -37,9 +37,9 @@ const serveBuildWith = (page, dsn) =>
 
 const sentryHasStarted = (page) => page.evaluate(() => '__SENTRY__' in window);
 
-/** Opens a restaurant from Search with a reply that its screen cannot draw. */
+/** Opens a restaurant from Search with a reply that only its own screen cannot draw. */
 async function crashAScreen(page, restaurant) {
-  const json = { ...restaurant, fees: null };
+  const json = { ...restaurant, evidence: { dinerFees: null } };
   await page.route(`**/api/restaurants/${restaurant.id}`, (route) => route.fulfill({ json }));
   await page.getByRole('link', { name: restaurant.name }).click();
   await expect(page.getByText('This screen stopped working')).toBeVisible();
