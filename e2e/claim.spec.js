@@ -121,3 +121,35 @@ test('leaving the dashboard asks before typed changes are lost', async ({ page, 
   await expect(page).toHaveURL('/account');
   expect((await api.restaurant(restaurant)).fees).toEqual([]);
 });
+
+test('Account, the dashboard and Claim each take one request', async ({
+  page,
+  api,
+  signIn,
+  apiCalls,
+}) => {
+  const [owned, other] = [
+    await api.addRestaurant(),
+    await api.addRestaurant({ name: 'Tin Kettle' }),
+  ];
+  await signIn(await api.owner(owned), '/how-scores-work');
+  async function callsTo(open, shown) {
+    apiCalls.length = 0;
+    await open();
+    await expect(shown).toBeVisible();
+    return apiCalls;
+  }
+
+  const listing = page.getByRole('button', { name: /^Copper Ladle Approved/ });
+  expect(await callsTo(() => page.goto('/account'), listing)).toEqual(['GET /api/me/claims']);
+  expect(await callsTo(() => listing.click(), button(page, 'Publish'))).toEqual([
+    `GET /api/restaurants/${owned.id}`,
+  ]);
+
+  await page.goto(`/restaurant/${other.id}`);
+  const claim = page.getByRole('button', { name: /^Claim this restaurant/ });
+  await expect(claim).toBeVisible();
+  expect(await callsTo(() => claim.click(), button(page, 'Submit claim'))).toEqual([
+    'GET /api/me/claims',
+  ]);
+});

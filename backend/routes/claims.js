@@ -1,4 +1,5 @@
 import { claimSchema, ownerDetailsSchema } from '@fee-guide/rules';
+import { userSchema } from '../schemas/account.js';
 import { ownClaimSchema, storedClaimSchema } from '../schemas/claim.js';
 import { listOf, textKeyedPage } from '../schemas/paging.js';
 import { idParams } from '../schemas/parts.js';
@@ -19,11 +20,11 @@ export default async function claimRoutes(app, context) {
 
   app.get('/me/claims', {
     schema: {
-      summary: 'Your claims, newest first',
+      summary: 'Your claims, newest first, and your user',
       querystring: textKeyedPage(2),
-      response: { 200: listOf(ownClaimSchema) },
+      response: { 200: listOf(ownClaimSchema).extend({ user: userSchema }) },
     },
-    handler: ({ user, query }) => listOwnClaims(context, user, query),
+    handler: async ({ user, query }) => ({ ...(await listOwnClaims(context, user, query)), user }),
   });
 
   app.put('/restaurants/:id/owner-details', {

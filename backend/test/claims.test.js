@@ -32,6 +32,11 @@ describeOnEachEngine('claims and owners', (engine) => {
     for (const diner of await api.signUpMany(2)) await api.report(diner, restaurant, fields);
   }
 
+  it('gives the user beside their claims, as /me does', async () => {
+    const { user } = await api.ok(moderator, 'GET', '/me/claims');
+    assert.deepEqual(user, await api.ok(moderator, 'GET', '/me'));
+  });
+
   it('lets the owner publish once a moderator has approved', async () => {
     const claim = await api.claim(owner, restaurant);
     const details = {

@@ -7,8 +7,6 @@ export const createSession = async (credentials) =>
 
 export const endSession = (token) => client.delete('/sessions/current', { token });
 
-export const fetchUser = async () => (await client.get('/me')).data;
-
 export const eraseAccount = () => client.delete('/me');
 
 export const changePassword = (passwords) => client.put('/me/password', passwords);

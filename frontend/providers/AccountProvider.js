@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { createAccount, createSession, endSession, eraseAccount, fetchUser } from '../api/accounts';
+import { createAccount, createSession, endSession, eraseAccount } from '../api/accounts';
 import { onRequestFailure, setSignedInToken } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { eraseUserData, onChangeElsewhere } from '../storage';
@@ -17,7 +17,7 @@ const PRIVATE_QUERIES = ['me', 'moderation'];
 
 const AccountContext = createContext(null);
 
-/** `{ ready, user, token, signIn, signUp, signOut, deleteAccount, refreshUser }` */
+/** `{ ready, user, token, signIn, signUp, signOut, deleteAccount, updateUser }` */
 export const useAccount = () => useContext(AccountContext);
 
 export default function AccountProvider({ children }) {
@@ -56,11 +56,9 @@ export default function AccountProvider({ children }) {
         queryClient.invalidateQueries({ refetchType: 'none' });
         await eraseUserData(user.id);
       },
-      async refreshUser() {
-        const token = latest.current.token;
-        const user = await fetchUser();
-        if (token === latest.current.token) await switchTo({ token, user });
-        return user;
+      async updateUser(user) {
+        const { token, user: current } = latest.current;
+        if (user.id === current?.id && user.role !== current.role) await switchTo({ token, user });
       },
     };
   }, [adopt]);

@@ -1,7 +1,8 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useServerUser } from '../../api/claims';
 import { useAccount } from '../../providers/AccountProvider';
 import { useIsCramped } from '../../utils/useIsCramped';
 import AppText from '../kit/AppText';
@@ -12,11 +13,14 @@ import Panel from '../kit/Panel';
 
 export default function UserPanel() {
   const { t } = useTranslation('account');
-  const { user, refreshUser } = useAccount();
+  const { user, updateUser } = useAccount();
+  const serverUser = useServerUser();
   const cramped = useIsCramped();
 
   // The moderator role is granted on the server. If it can't be asked, the saved user stands.
-  useFocusEffect(useCallback(() => void refreshUser().catch(() => {}), [refreshUser]));
+  useEffect(() => {
+    if (serverUser) updateUser(serverUser).catch(() => {});
+  }, [serverUser, updateUser]);
 
   return (
     <Panel flush>

@@ -46,7 +46,8 @@ export default function ClaimListing() {
   const { t } = useTranslation('claim');
   const { id } = useLocalSearchParams();
   const restaurantQuery = useRestaurant(id);
-  const claimsQuery = useMyClaims();
+  // A moderator may have ruled since the last look.
+  const claimsQuery = useMyClaims({ staleTime: 0 });
 
   return (
     <Page title={t('title')} backTo={`/restaurant/${id}`}>
