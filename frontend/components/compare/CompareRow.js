@@ -18,7 +18,7 @@ function Facts({ restaurant, stacked, title, facts }) {
       className={`items-center gap-0.5 px-1.5 ${stacked ? 'py-1.5' : ''}`}
     >
       {stacked && (
-        <AppText variant="small" className="text-center">
+        <AppText variant="small" numberOfLines={2} className="max-w-full text-center">
           {restaurant.name}
         </AppText>
       )}

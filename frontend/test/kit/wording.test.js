@@ -70,9 +70,9 @@ test('times follow the device’s clock into another zone', () => {
 
 test('a distance drops its decimal from 10 km', () => {
   expect([0.44, 9.94, 9.96, 12.6].map(formatDistance)).toEqual([
-    '0.4 km',
-    '9.9 km',
-    '10 km',
-    '13 km',
+    '0.4\u00a0km',
+    '9.9\u00a0km',
+    '10\u00a0km',
+    '13\u00a0km',
   ]);
 });
