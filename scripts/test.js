@@ -6,13 +6,20 @@ import { buildGazetteer, buildWebApp, install } from './prepare.js';
 import { findChromium } from './support/chromium.js';
 import { exitWithError, ROOT, runNode, runNpm, runTool } from './support/run.js';
 
+// The queue run imports the app's modules, which share a package with CommonJS config files.
+const NODE_TEST = [
+  '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
+  '--test',
+  '--test-reporter=spec',
+];
+
 const skipped = [];
 
 function runNodeTests(folder, env) {
   const files = readdirSync(path.join(ROOT, folder), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => path.join(folder, file));
-  return runNode(['--test', '--test-reporter=spec', ...files], { env });
+  return runNode([...NODE_TEST, ...files], { env });
 }
 
 const PARTS = {
