@@ -12,6 +12,7 @@ export const WAITING = /Your report is waiting to be sent/;
 export let api, user, restaurant;
 
 export const open = (url = `/restaurant/${restaurant.id}`) => renderApp(url, { api, user });
+// Unlike the shared `press`, these do not await the handler, so a test can go on past a held submit.
 export const tap = (control) => act(async () => void fireEvent.press(control));
 export const press = async (name) => tap(await screen.findByRole('button', { name }));
 export const goTo = (tab) => act(async () => router.dismissTo(tab));
